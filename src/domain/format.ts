@@ -1,0 +1,44 @@
+import type { Coordinates } from './geo';
+
+export type UnitSystem = 'metric' | 'imperial';
+
+export const METRES_PER_MILE = 1609.344;
+export const METRES_PER_FOOT = 0.3048;
+
+export function formatInteger(value: number): string {
+  return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** Returns, for example, "1 place" or "5,000 places". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+function roundToTen(value: number): number {
+  return Math.round(value / 10) * 10;
+}
+
+function formatLargeUnit(value: number): string {
+  return value < 10 ? String(Number(value.toFixed(1))) : formatInteger(value);
+}
+
+export function formatDistance(distanceM: number, unitSystem: UnitSystem): string {
+  if (unitSystem === 'imperial') {
+    const feet = roundToTen(distanceM / METRES_PER_FOOT);
+    return feet < 1000 ? `${feet} ft` : `${formatLargeUnit(distanceM / METRES_PER_MILE)} mi`;
+  }
+  const metres = roundToTen(distanceM);
+  return metres < 1000 ? `${metres} m` : `${formatLargeUnit(distanceM / 1000)} km`;
+}
+
+export function formatCoordinates({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
+export function formatDate(timestamp: string, languageTag: string): string {
+  return new Date(timestamp).toLocaleDateString(languageTag, {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+  });
+}
