@@ -1,0 +1,54 @@
+import { photoSchema, type Photo } from '../domain/photo';
+import type { DatabaseConnection } from '../types/database';
+import { buildBulkUpsert, JSON_VALUES, type SqlRow } from './sql';
+
+const UPSERT_PHOTOS = buildBulkUpsert('photos', Object.keys(photoSchema.shape));
+
+export async function upsertPhotos(connection: DatabaseConnection, photos: Photo[]): Promise<void> {
+  await connection.runAsync(UPSERT_PHOTOS, [JSON.stringify(photos)]);
+}
+
+/** Returns the photos of saved places. The photo of an open form has a row but no reference. */
+export async function selectReferencedPhotos(connection: DatabaseConnection): Promise<Photo[]> {
+  const rows = await connection.getAllAsync<SqlRow<Photo>>(
+    'SELECT * FROM photos WHERE EXISTS (SELECT 1 FROM places WHERE photoId = photos.id)',
+    [],
+  );
+  return rows.map((row) => ({ ...row, uploaded: row.uploaded === 1 }));
+}
+
+export async function selectPhotoIdsOfPlaces(
+  connection: DatabaseConnection,
+  placeIds: string[],
+): Promise<string[]> {
+  const rows = await connection.getAllAsync<{ photoId: string }>(
+    `SELECT DISTINCT photoId FROM places WHERE id IN ${JSON_VALUES} AND photoId IS NOT NULL`,
+    [JSON.stringify(placeIds)],
+  );
+  return rows.map((row) => row.photoId);
+}
+
+/** Deletes the rows in `photoIds` that no place references, and returns those ids. */
+export async function deleteUnreferencedPhotos(
+  connection: DatabaseConnection,
+  photoIds: string[],
+): Promise<string[]> {
+  if (photoIds.length === 0) return [];
+  const rows = await connection.getAllAsync<{ id: string }>(
+    `DELETE FROM photos
+     WHERE id IN ${JSON_VALUES} AND NOT EXISTS (SELECT 1 FROM places WHERE photoId = photos.id)
+     RETURNING id`,
+    [JSON.stringify(photoIds)],
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function insertRemovedPhotos(
+  connection: DatabaseConnection,
+  photoIds: string[],
+): Promise<void> {
+  if (photoIds.length === 0) return;
+  await connection.runAsync('INSERT OR IGNORE INTO removed_photos SELECT value FROM json_each(?)', [
+    JSON.stringify(photoIds),
+  ]);
+}

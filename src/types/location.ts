@@ -1,0 +1,20 @@
+import type { Coordinates } from '../domain/geo';
+
+export interface LocationPermission {
+  isGranted: boolean;
+  /** False when only the system settings can grant it. */
+  canAskAgain: boolean;
+  /** False when the user granted approximate location only. */
+  isPrecise: boolean;
+}
+
+/** Foreground location. */
+export interface LocationProvider {
+  getForegroundPermission(): Promise<LocationPermission>;
+  requestForegroundPermission(): Promise<LocationPermission>;
+  hasServicesEnabled(): Promise<boolean>;
+  /** Returns null when there is no position or it is older than `maxAgeMs`. */
+  getLastKnownPosition(maxAgeMs: number): Promise<Coordinates | null>;
+  /** Rejects without permission or location services. Without a signal it may never settle. */
+  getCurrentPosition(): Promise<Coordinates>;
+}
