@@ -1,7 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '../constants/time';
 import { createEmitter, type Emitter } from '../domain/emitter';
-import type { Coordinates } from '../domain/geo';
-import type { LocationProvider } from '../types/location';
+import type { LocationProvider, Position } from '../types/location';
 import type { Clock } from '../types/system';
 
 const DEFAULT_MAX_AGE_MS = MINUTE_MS;
@@ -10,9 +9,9 @@ const POSITION_TIMEOUT_MS = 8 * SECOND_MS;
 
 export interface PositionService {
   /** Never prompts. Returns null without permission, location services or a timely fix. */
-  getPosition(maxAgeMs?: number): Promise<Coordinates | null>;
+  getPosition(maxAgeMs?: number): Promise<Position | null>;
   /** Emits every position that `getPosition` obtains. */
-  subscribe: Emitter<Coordinates>['subscribe'];
+  subscribe: Emitter<Position>['subscribe'];
 }
 
 interface PositionServiceOptions {
@@ -24,9 +23,9 @@ export function createPositionService({
   location,
   clock,
 }: PositionServiceOptions): PositionService {
-  const positions = createEmitter<Coordinates>();
+  const positions = createEmitter<Position>();
 
-  function getCurrentPositionWithTimeout(): Promise<Coordinates | null> {
+  function getCurrentPositionWithTimeout(): Promise<Position | null> {
     return new Promise((resolve, reject) => {
       const cancelTimer = clock.startTimer(() => resolve(null), POSITION_TIMEOUT_MS);
       location.getCurrentPosition().then(resolve, reject).finally(cancelTimer);

@@ -8,13 +8,18 @@ export interface LocationPermission {
   isPrecise: boolean;
 }
 
+export interface Position extends Coordinates {
+  /** Radius of uncertainty in metres. */
+  accuracyM: number;
+}
+
 /** Foreground location. */
 export interface LocationProvider {
   getForegroundPermission(): Promise<LocationPermission>;
   requestForegroundPermission(): Promise<LocationPermission>;
   hasServicesEnabled(): Promise<boolean>;
   /** Returns null when there is no position or it is older than `maxAgeMs`. */
-  getLastKnownPosition(maxAgeMs: number): Promise<Coordinates | null>;
+  getLastKnownPosition(maxAgeMs: number): Promise<Position | null>;
   /** Rejects without permission or location services. Without a signal it may never settle. */
-  getCurrentPosition(): Promise<Coordinates>;
+  getCurrentPosition(): Promise<Position>;
 }

@@ -1,0 +1,62 @@
+import * as Location from 'expo-location';
+
+import { location } from './location';
+
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+}));
+
+const LOCATION_OBJECT = { coords: { latitude: 38.7, longitude: -9.1, accuracy: 35 } };
+
+test.each([
+  [{ android: { accuracy: 'fine' } }, true],
+  [{ android: { accuracy: 'coarse' } }, false],
+  [{ ios: { accuracy: 'full' } }, true],
+  [{ ios: { accuracy: 'reduced' } }, false],
+])('a granted permission with %j has isPrecise=%s', async (details, isPrecise) => {
+  const response = { granted: true, canAskAgain: true, ...details };
+  Location.getForegroundPermissionsAsync.mockResolvedValue(response);
+
+  expect(await location.getForegroundPermission()).toMatchObject({ isGranted: true, isPrecise });
+});
+
+test('requestForegroundPermission reports a final refusal', async () => {
+  const response = { granted: false, canAskAgain: false, android: { accuracy: 'none' } };
+  Location.requestForegroundPermissionsAsync.mockResolvedValue(response);
+
+  expect(await location.requestForegroundPermission()).toEqual({
+    isGranted: false,
+    canAskAgain: false,
+    isPrecise: false,
+  });
+});
+
+test('getLastKnownPosition passes maxAgeMs and converts the coordinates', async () => {
+  Location.getLastKnownPositionAsync.mockResolvedValue(LOCATION_OBJECT);
+
+  const position = await location.getLastKnownPosition(5000);
+
+  expect(Location.getLastKnownPositionAsync).toHaveBeenCalledWith({ maxAge: 5000 });
+  expect(position).toEqual({ lat: 38.7, lng: -9.1, accuracyM: 35 });
+});
+
+test('getLastKnownPosition returns null when the system has no position', async () => {
+  Location.getLastKnownPositionAsync.mockResolvedValue(null);
+
+  expect(await location.getLastKnownPosition(5000)).toBeNull();
+});
+
+test('getCurrentPosition never shows the settings dialog', async () => {
+  Location.getCurrentPositionAsync.mockResolvedValue(LOCATION_OBJECT);
+
+  await location.getCurrentPosition();
+
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({
+    accuracy: Location.Accuracy.Balanced,
+    mayShowUserSettingsDialog: false,
+  });
+});
