@@ -1,0 +1,58 @@
+import { find as findLinks } from 'linkifyjs';
+
+import { hasCoordinateSyntax, parseCoordinatePair } from './coordinateText';
+import type { Coordinates } from './geo';
+import { parseMapLink } from './mapLink';
+import { sanitizeLine } from './text';
+
+// To the end of the line, because apps leave the spaces in a label unescaped.
+const APP_URI_PATTERN = /\b(?:geo:[-+\d]|maps:(?:\/\/)?\?).*/i;
+const SURROUNDING_PUNCTUATION = /^[ .,:)>–—-]+| ?[,:(<–—-]$/g;
+
+export interface LocationText {
+  name: string | null;
+  lat: number | null;
+  lng: number | null;
+  /** The centre of a link's visible map. It biases search and is never stored as the place. */
+  viewport: Coordinates | null;
+  /** A link that identifies a place only through a network request, which the app never makes. */
+  unresolvedUrl: string | null;
+}
+
+/** `value` is the link as written; `href` always has a scheme. */
+function findUrls(text: string): { value: string; href: string }[] {
+  const appUri = APP_URI_PATTERN.exec(text)?.[0];
+  if (appUri) return [{ value: appUri, href: appUri.trim() }];
+  // A bare domain, such as "Hotels.com", is a name.
+  return text.includes('/')
+    ? findLinks(text, 'url').filter(({ value }) => value.includes('/'))
+    : [];
+}
+
+/** Reads a map link, coordinates, a name, or a shared message that combines them. */
+export function parseLocationText(text: string): LocationText {
+  const urls = findUrls(text);
+  const links = urls.flatMap(({ href }) => parseMapLink(href) ?? []);
+  const link =
+    links.find(({ coordinates }) => coordinates) ??
+    links.find(({ name, viewport }) => name ?? viewport);
+
+  const lines = urls
+    .reduce((remainder, { value }) => remainder.replace(value, '\n'), text)
+    .split('\n')
+    .map(sanitizeLine);
+  const pairText = lines.find(hasCoordinateSyntax);
+  const coordinates = link?.coordinates ?? parseCoordinatePair(pairText ?? '');
+  const textName = lines
+    .filter((line) => line !== pairText)
+    .map((line) => (urls.length > 0 ? line.replace(SURROUNDING_PUNCTUATION, '') : line))
+    .find(Boolean);
+
+  return {
+    name: link?.name ?? textName ?? null,
+    lat: coordinates?.lat ?? null,
+    lng: coordinates?.lng ?? null,
+    viewport: link?.viewport ?? null,
+    unresolvedUrl: link ? null : (urls[0]?.href ?? null),
+  };
+}
