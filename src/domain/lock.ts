@@ -1,0 +1,35 @@
+import { SECOND_MS } from '../constants/time';
+
+export const LOCK_TIMEOUT_MS = 30 * SECOND_MS;
+
+export type BiometricMethod = 'faceId' | 'touchId' | 'fingerprint' | 'face' | 'iris';
+
+export interface BiometricCapabilities {
+  /** On iOS, also false when the Face ID permission is revoked. */
+  hasHardware: boolean;
+  /** Also false when `hasHardware` is false, and during a lockout on some Android phones. */
+  isEnrolled: boolean;
+  hasPasscode: boolean;
+  /** The phone's sensors, whether enrolled or not. */
+  methods: BiometricMethod[];
+}
+
+/** Stands in until the phone has answered, or when it fails to. It keeps the lock enforced. */
+export const UNKNOWN_CAPABILITIES: BiometricCapabilities = {
+  hasHardware: false,
+  isEnrolled: false,
+  hasPasscode: true,
+  methods: [],
+};
+
+export type AuthenticationResult = 'success' | 'failed' | 'cancelled' | 'lockout' | 'unavailable';
+
+/** The strongest credential with which the phone can open the lock. */
+export type LockCredential = 'biometrics' | 'passcode' | 'none';
+
+export function getLockCredential(capabilities: BiometricCapabilities): LockCredential {
+  if (!capabilities.hasPasscode) return 'none';
+  if (capabilities.isEnrolled) return 'biometrics';
+  // Anyone who holds the phone can revoke the Face ID permission, so that must not remove the lock.
+  return capabilities.hasHardware ? 'none' : 'passcode';
+}
