@@ -1,0 +1,7 @@
+export type ReminderRequirement =
+  'locationServices' | 'backgroundLocation' | 'preciseLocation' | 'notifications';
+
+/** `Settings.remindersEnabled` is the user's choice; this is whether reminders can fire. */
+export type ReminderStatus =
+  | { state: 'off' | 'starting' | 'on' | 'awaitingPosition' | 'failed' }
+  | { state: 'blocked'; missingRequirements: ReminderRequirement[] };
