@@ -12,24 +12,27 @@ interface Timer {
 
 const STOPPED_CLOCK: Clock = {
   now: () => new Date('2027-01-08T12:00:00.000Z'),
+  getMonotonicTimeMs: () => 0,
   startTimer: () => () => undefined,
 };
 
 /** Adds an adjustable offset to `baseClock`. By default, only `advanceTime` moves the time. */
 export function createFakeClock(baseClock: Clock = STOPPED_CLOCK): FakeClock {
   const timers = new Set<Timer>();
-  let offsetMs = 0;
+  let wallOffsetMs = 0;
+  let monotonicOffsetMs = 0;
 
-  function getTimeMs(): number {
-    return baseClock.now().getTime() + offsetMs;
+  function getMonotonicTimeMs(): number {
+    return baseClock.getMonotonicTimeMs() + monotonicOffsetMs;
   }
 
   return {
-    now: () => new Date(getTimeMs()),
+    now: () => new Date(baseClock.now().getTime() + wallOffsetMs),
+    getMonotonicTimeMs,
 
     startTimer(callback, delayMs): CancelTimer {
       const timer: Timer = {
-        dueAtMs: getTimeMs() + delayMs,
+        dueAtMs: getMonotonicTimeMs() + delayMs,
         fire: () => {
           if (timers.delete(timer)) callback();
         },
@@ -43,9 +46,10 @@ export function createFakeClock(baseClock: Clock = STOPPED_CLOCK): FakeClock {
     },
 
     advanceTime(durationMs) {
-      offsetMs += durationMs;
+      wallOffsetMs += durationMs;
+      monotonicOffsetMs += Math.max(0, durationMs);
       [...timers]
-        .filter((timer) => timer.dueAtMs <= getTimeMs())
+        .filter((timer) => timer.dueAtMs <= getMonotonicTimeMs())
         .sort((left, right) => left.dueAtMs - right.dueAtMs)
         .forEach((timer) => timer.fire());
     },

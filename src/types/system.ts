@@ -1,11 +1,14 @@
 import type { Unsubscribe } from '../domain/emitter';
 import type { UnitSystem } from '../domain/format';
+import type { ThemePreference } from '../domain/settings';
 
 export type CancelTimer = () => void;
 
 export interface Clock {
   /** Wall-clock time. The user can set it back. */
   now(): Date;
+  /** Never goes back, but stops while the phone sleeps. */
+  getMonotonicTimeMs(): number;
   startTimer(callback: () => void, delayMs: number): CancelTimer;
 }
 
@@ -17,6 +20,11 @@ export type AppStatus = 'active' | 'inactive' | 'background';
 export interface AppState {
   getStatus(): AppStatus;
   subscribe(listener: (status: AppStatus) => void): Unsubscribe;
+}
+
+export interface BackButton {
+  /** The newest listener runs first, and returns true to consume the press. */
+  subscribe(listener: () => boolean): Unsubscribe;
 }
 
 export interface NetworkState {
@@ -45,4 +53,20 @@ export interface Haptics {
 export interface Locale {
   languageTag: string;
   unitSystem: UnitSystem;
+}
+
+export interface SystemFontScale {
+  getScale: () => number;
+  subscribe: (listener: () => void) => Unsubscribe;
+}
+
+export interface SystemUi {
+  hideSplashScreen(): void;
+  /** Applies the theme to what the system draws: the keyboard, pickers and the root view. */
+  applyTheme(preference: ThemePreference, backgroundColor: string): void;
+}
+
+export interface AppInfo {
+  version: string;
+  sourceUrl: string | null;
 }

@@ -1,0 +1,25 @@
+/** One family per weight: Android falls back to the system font for an undeclared `fontWeight`. */
+export const FONT_FAMILIES = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+} as const;
+
+export type FontWeight = keyof typeof FONT_FAMILIES;
+
+export const TEXT_VARIANTS = {
+  title: { fontSize: 30, lineHeight: 36, letterSpacing: -0.6, weight: 'bold' },
+  display: { fontSize: 26, lineHeight: 32, letterSpacing: -0.5, weight: 'bold' },
+  heading: { fontSize: 22, lineHeight: 28, letterSpacing: -0.3, weight: 'bold' },
+  section: { fontSize: 17, lineHeight: 22, letterSpacing: -0.1, weight: 'bold' },
+  body: { fontSize: 16, lineHeight: 22, letterSpacing: -0.1, weight: 'regular' },
+  label: { fontSize: 14, lineHeight: 20, letterSpacing: 0, weight: 'semibold' },
+  caption: { fontSize: 13, lineHeight: 18, letterSpacing: 0, weight: 'regular' },
+  tab: { fontSize: 12, lineHeight: 16, letterSpacing: 0, weight: 'medium' },
+} as const;
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** From this effective scale, layouts switch to their stacked or shortened form. */
+export const LARGE_TEXT_SCALE = 1.25;

@@ -1,0 +1,46 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface ConfirmationRequest {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface PendingConfirmation extends ConfirmationRequest {
+  resolve(isConfirmed: boolean): void;
+}
+
+export interface OverlayState {
+  /** The number of open dialogs and sheets. */
+  overlayCount: number;
+  confirmation: PendingConfirmation | null;
+  /** Counts an overlay until the returned function is called. */
+  registerOverlay(): () => void;
+  /** Shows a dialog and resolves to whether the user confirmed. */
+  requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
+}
+
+export function createOverlayStore(): StoreApi<OverlayState> {
+  return createStore((set, get) => ({
+    overlayCount: 0,
+    confirmation: null,
+
+    registerOverlay() {
+      set({ overlayCount: get().overlayCount + 1 });
+      return () => set({ overlayCount: get().overlayCount - 1 });
+    },
+
+    requestConfirmation(request) {
+      get().confirmation?.resolve(false);
+      return new Promise((resolvePromise) => {
+        function resolve(isConfirmed: boolean): void {
+          set({ confirmation: null });
+          resolvePromise(isConfirmed);
+        }
+        set({ confirmation: { ...request, resolve } });
+      });
+    },
+  }));
+}

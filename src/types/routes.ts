@@ -1,0 +1,34 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Coordinates } from '../domain/geo';
+import type { PlaceFields } from '../domain/place';
+
+export interface PlaceFormParams {
+  /** The place to edit. Without it, the form adds a place. */
+  placeId?: string;
+  /** Values that replace the defaults or the saved values. */
+  initialFields?: Partial<PlaceFields>;
+  /** Opens the Search tab and searches for this text. */
+  initialQuery?: string;
+  /** Takes precedence over the user's position. */
+  searchBias?: Coordinates;
+}
+
+export type TabParams = {
+  Places: undefined;
+  Map: { placeId: string } | undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  PlaceDetail: { placeId: string };
+  PlaceForm: PlaceFormParams | undefined;
+  About: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
+  StackParams,
+  Name
+>;
