@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CATEGORY_LABELS } from '../constants/categories';
+import { SPACING } from '../constants/layout';
+import { hasActiveReminder, type Place } from '../domain/place';
+import { useDistanceLabel } from '../hooks/useDistanceLabel';
+import { AppText } from './AppText';
+import { CategoryLine } from './CategoryLine';
+import { Icon } from './Icon';
+import { PlaceThumbnail } from './PlaceThumbnail';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface PlaceRowProps extends Omit<TouchableProps, 'children' | 'style'> {
+  place: Place;
+  /** Replaces the address on the third line. */
+  detail?: string | null;
+  trailing?: ReactNode;
+}
+
+function describeRow(place: Place, distanceLabel: string | null, thirdLine: string | null): string {
+  return [
+    place.name,
+    CATEGORY_LABELS[place.category],
+    distanceLabel && `${distanceLabel} away`,
+    thirdLine,
+    hasActiveReminder(place) && 'reminder on',
+    place.visited && 'visited',
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** A saved place, which a screen reader speaks as one sentence. Pressable when it has `onPress`. */
+export function PlaceRow({ place, detail, trailing, ...touchableProps }: PlaceRowProps): ReactNode {
+  const distanceLabel = useDistanceLabel(place);
+  const thirdLine = detail ?? place.address;
+  const Container = touchableProps.onPress ? Touchable : View;
+
+  return (
+    <Container
+      accessible
+      aria-label={describeRow(place, distanceLabel, thirdLine)}
+      {...touchableProps}
+      style={styles.row}
+    >
+      <PlaceThumbnail place={place} />
+      <View style={styles.texts}>
+        <AppText weight="semibold">{place.name}</AppText>
+        <CategoryLine
+          category={place.category}
+          details={[distanceLabel]}
+          hasReminder={hasActiveReminder(place)}
+        />
+        {thirdLine ? (
+          <AppText variant="caption" color="textMuted">
+            {thirdLine}
+          </AppText>
+        ) : null}
+      </View>
+      {place.visited && <Icon name="checkmark-circle" size="lg" color="success" isFixedSize />}
+      {trailing}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  texts: { flex: 1, gap: SPACING.xxs },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { CATEGORIES } from '../../constants/categories';
+import { SCREEN_MARGIN, SPACING } from '../../constants/layout';
+import { useAppStore } from '../../hooks/useAppStore';
+import { FilterChip } from './FilterChip';
+
+/** The chips of the shared filter. It supplies its own screen margin, so it scrolls edge to edge. */
+export function CategoryFilter({ isFloating = false }: { isFloating?: boolean }): ReactNode {
+  const categories = useAppStore('filter', (state) => state.filter.categories);
+  const toggleCategory = useAppStore('filter', (state) => state.toggleCategory);
+  const updateFilter = useAppStore('filter', (state) => state.updateFilter);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      <FilterChip
+        category={null}
+        isSelected={categories.length === 0}
+        isFloating={isFloating}
+        onPress={() => updateFilter({ categories: [] })}
+      />
+      {CATEGORIES.map((category) => (
+        <FilterChip
+          key={category}
+          category={category}
+          isSelected={categories.includes(category)}
+          isFloating={isFloating}
+          onPress={() => toggleCategory(category)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+});

@@ -1,0 +1,43 @@
+import { PortalProvider } from '@gorhom/portal';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { ConfirmationDialog } from './ConfirmationDialog';
+import { ToastCard, type ToastCardProps } from './ToastCard';
+
+// Clears the tab bar and the add button.
+const TOAST_BOTTOM_OFFSET = 148;
+
+function renderToast(props: ToastCardProps): ReactNode {
+  return <ToastCard {...props} />;
+}
+
+const TOAST_RENDERERS = { success: renderToast, error: renderToast };
+
+/** Draws dialogs, sheets and toasts above `children`, inside the React tree and so beneath the lock. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const hasOverlay = useAppStore('overlay', (state) => state.overlayCount > 0);
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.layer}>
+      <PortalProvider>
+        <View aria-hidden={hasOverlay} collapsable={false} style={styles.layer}>
+          {children}
+        </View>
+        <ConfirmationDialog />
+      </PortalProvider>
+      <Toast
+        config={TOAST_RENDERERS}
+        position="bottom"
+        bottomOffset={insets.bottom + TOAST_BOTTOM_OFFSET}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,92 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  CONTENT_COLUMN,
+  MOTION_DURATION_MS,
+  RADIUS,
+  SCREEN_MARGIN,
+  SIZES,
+  SPACING,
+} from '../../constants/layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { createStylesHook } from '../../hooks/useTheme';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Overlay } from './Overlay';
+
+const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+// The library's own handle and background are exposed to screen readers as adjustable controls.
+function SheetHandle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+/** A bottom sheet that fits its content and scrolls when it is taller. Open while it is mounted. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(title);
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <View style={styles.column}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          topInset={insets.top + SPACING.xxl}
+          animationConfigs={ANIMATION_CONFIG}
+          handleComponent={SheetHandle}
+          backgroundComponent={null}
+          style={styles.sheet}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView>
+            <View style={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}>
+              <View style={styles.header}>
+                <AppText role="heading" variant="heading">
+                  {title}
+                </AppText>
+                <IconButton icon="close" label="Close" color="textMuted" onPress={onClose} />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  column: { ...CONTENT_COLUMN, flex: 1, pointerEvents: 'box-none' },
+  sheet: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: SIZES.touchTarget,
+    height: SPACING.xs,
+    marginVertical: SPACING.sm,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.track,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -SPACING.sm,
+  },
+}));

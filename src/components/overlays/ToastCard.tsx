@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ToastConfigParams } from 'react-native-toast-message';
+
+import {
+  BORDER_WIDTH,
+  RADIUS,
+  SCREEN_MARGIN,
+  SHADOWS,
+  SIZES,
+  SPACING,
+} from '../../constants/layout';
+import type { ToastAction } from '../../hooks/toast';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { createStylesHook } from '../../hooks/useTheme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+
+export type ToastCardProps = ToastConfigParams<{ action?: ToastAction }>;
+
+export function ToastCard({
+  type,
+  text1: title,
+  text2: message,
+  props: { action },
+  isVisible,
+  hide,
+}: ToastCardProps): ReactNode {
+  const styles = useStyles();
+  const isError = type === 'error';
+  useAnnouncement(isVisible ? [title, message].filter(Boolean).join('. ') : null);
+  if (!title) return null;
+
+  // A hidden toast stays mounted off screen.
+  return (
+    <View aria-hidden={!isVisible} style={styles.margin}>
+      <View style={styles.card}>
+        <Icon
+          name={isError ? 'alert-circle' : 'checkmark-circle'}
+          color={isError ? 'danger' : 'success'}
+        />
+        <View style={styles.texts}>
+          <AppText role="alert" variant="label">
+            {title}
+          </AppText>
+          {message ? (
+            <AppText variant="caption" color="textMuted">
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+        {action && (
+          <Button
+            label={action.label}
+            variant="text"
+            isCompact
+            style={styles.action}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  margin: { width: '100%', maxWidth: SIZES.dialogMaxWidth, paddingHorizontal: SCREEN_MARGIN },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.control,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.control,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.track,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.floating,
+  },
+  texts: { flex: 1, paddingVertical: SPACING.md },
+  action: { marginHorizontal: -SPACING.md },
+}));
