@@ -12,6 +12,8 @@ export interface FakeFileStorage extends FileStorage {
   cacheFiles: FileContents;
   /** Adds a file to the cache, as a native module does, and returns its URI. */
   addCacheFile(directory: string, bytes: Uint8Array): string;
+  /** Reads a document or cache file by its URI, as a native module does. */
+  readUri(uri: string): Uint8Array;
 }
 
 function readContent(contents: FileContents, key: string): Uint8Array {
@@ -45,6 +47,11 @@ export function createFakeFileStorage(): FakeFileStorage {
     async listFiles(directory) {
       const prefix = `${directory}/`;
       return listKeys(files, prefix).map((path) => path.slice(prefix.length));
+    },
+
+    readUri(uri) {
+      if (!uri.startsWith(DOCUMENT_URI)) return readContent(cacheFiles, uri);
+      return readContent(files, uri.slice(DOCUMENT_URI.length));
     },
 
     addCacheFile(directory, bytes) {

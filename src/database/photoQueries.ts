@@ -17,6 +17,14 @@ export async function selectReferencedPhotos(connection: DatabaseConnection): Pr
   return rows.map((row) => ({ ...row, uploaded: row.uploaded === 1 }));
 }
 
+export async function selectReferencedPhotoIds(connection: DatabaseConnection): Promise<string[]> {
+  const rows = await connection.getAllAsync<{ photoId: string }>(
+    'SELECT photoId FROM places WHERE photoId IS NOT NULL',
+    [],
+  );
+  return rows.map((row) => row.photoId);
+}
+
 export async function selectPhotoIdsOfPlaces(
   connection: DatabaseConnection,
   placeIds: string[],

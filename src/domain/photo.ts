@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { timestampSchema } from './place';
 
 export const PHOTO_DIRECTORY = 'photos';
+export const THUMBNAIL_DIRECTORY = 'thumbnails';
 
 export const photoSchema = z.object({
   id: z.uuid(),
@@ -20,4 +21,14 @@ export type Photo = z.infer<typeof photoSchema>;
 /** Returns the photo's relative path on the phone, on the server and in a backup. */
 export function getPhotoPath(photoId: string): string {
   return `${PHOTO_DIRECTORY}/${photoId}.jpg`;
+}
+
+/** Thumbnails are derived on each device, and are never synced or backed up. */
+export function getThumbnailPath(photoId: string): string {
+  return `${THUMBNAIL_DIRECTORY}/${photoId}.jpg`;
+}
+
+/** Returns the photo id in the name of a photo or thumbnail file, or null for another file. */
+export function parsePhotoId(fileName: string): string | null {
+  return /^(.+)\.jpg$/.exec(fileName)?.[1] ?? null;
 }

@@ -1,0 +1,65 @@
+import { Mutex } from 'async-mutex';
+
+import { ignoreError } from '../../domain/errors';
+import type { Size } from '../../domain/imageTransform';
+import type { FileStorage } from '../../types/fileStorage';
+import type { ImageManipulator, JpegOptions } from '../../types/photos';
+import { convertImageError } from './photoErrors';
+
+export const MANIPULATOR_CACHE_DIRECTORY = 'ImageManipulator';
+const JPEG_QUALITY = 0.8;
+
+interface EncodedJpeg extends Size {
+  bytes: Uint8Array;
+}
+
+export interface JpegEncoder {
+  /** Calls run one at a time, so that only one decoded image is in memory. */
+  encodeImage(uri: string, getTransform: JpegOptions['getTransform']): Promise<EncodedJpeg>;
+  /** Deletes the manipulator's output that a crash left in the cache. */
+  clearCache(): Promise<void>;
+}
+
+interface JpegEncoderOptions {
+  imageManipulator: ImageManipulator;
+  fileStorage: FileStorage;
+}
+
+function hasEndOfImageMarker(bytes: Uint8Array): boolean {
+  return bytes[bytes.length - 2] === 0xff && bytes[bytes.length - 1] === 0xd9;
+}
+
+export function createJpegEncoder({
+  imageManipulator,
+  fileStorage,
+}: JpegEncoderOptions): JpegEncoder {
+  const mutex = new Mutex();
+
+  async function takeOutputBytes(uri: string): Promise<Uint8Array> {
+    try {
+      const bytes = await fileStorage.readCacheFile(uri);
+      if (!hasEndOfImageMarker(bytes)) throw new Error(`Truncated JPEG (ENOSPC): uri=${uri}`);
+      return bytes;
+    } finally {
+      // After a failure, `clearCache` deletes the file at a later start.
+      await fileStorage.deleteCacheFile(uri).catch(ignoreError);
+    }
+  }
+
+  return {
+    encodeImage: (uri, getTransform) =>
+      mutex.runExclusive(async () => {
+        const output = await imageManipulator
+          .convertToJpeg(uri, { quality: JPEG_QUALITY, getTransform })
+          .catch((error) => Promise.reject(convertImageError(error)));
+        const bytes = await takeOutputBytes(output.uri);
+        return { width: output.width, height: output.height, bytes };
+      }),
+
+    clearCache: () =>
+      mutex.runExclusive(async () => {
+        const uris = await fileStorage.listCacheFiles(MANIPULATOR_CACHE_DIRECTORY);
+        for (const uri of uris) await fileStorage.deleteCacheFile(uri);
+      }),
+  };
+}
