@@ -1,0 +1,82 @@
+import Papa from 'papaparse';
+
+import { normalizeSearchText } from '../search';
+import { ImportError } from './importError';
+
+// The first wins a tie, so a comma stays in the names of a file with a single column.
+const DELIMITERS = ['\t', ';', ',', '|'];
+const HEADER_SEARCH_ROW_COUNT = 50;
+const HEADER_SEARCH_LENGTH = 64 * 1024;
+
+/** Headings after `normalizeHeading`. If a file has several for one field, the first here wins. */
+const FIELD_HEADINGS = {
+  name: 'name placename locationname businessname title nom nombre nome naam titel titre titulo place',
+  note: 'note notes usercomment description comment comments notiz notizen beschreibung nota notas',
+  address: 'address fulladdress streetaddress adresse direccion indirizzo endereco adres',
+  city: 'city town stadt ville ciudad',
+  country: 'countrycode country land pays pais paese',
+  lat: 'latitude lat breitengrad breite latitud latitudine',
+  lng: 'longitude lng lon long langengrad lange longitud longitudine',
+  coordinates: 'coordinates coords latlng latlon latlong latitudelongitude gps wkt location',
+  url: 'googlemapsurl googlemapslink googlemaps maplink url link website',
+  category: 'category type kind icon kategorie categorie categoria',
+  tags: 'tags tag',
+  visited: 'visited',
+};
+
+export type CsvField = keyof typeof FIELD_HEADINGS;
+
+export interface CsvHeader {
+  delimiter: string;
+  rowIndex: number;
+  headings: string[];
+  columnIndices: Map<CsvField, number>;
+  isTakeoutList: boolean;
+}
+
+/** Removes case, accents, punctuation and a remark in parentheses. */
+function normalizeHeading(heading: string): string {
+  return normalizeSearchText(heading).replace(/\([^()]*\)|[\s_.,:*/"°-]/g, '');
+}
+
+function findColumnIndices(headings: string[]): Map<CsvField, number> {
+  const columnIndices = new Map<CsvField, number>();
+  for (const [field, synonyms] of Object.entries(FIELD_HEADINGS)) {
+    const heading = synonyms.split(' ').find((synonym) => headings.includes(synonym));
+    if (heading) columnIndices.set(field as CsvField, headings.indexOf(heading));
+  }
+  return columnIndices;
+}
+
+function readHeaderRow(
+  cells: string[],
+): Pick<CsvHeader, 'headings' | 'columnIndices' | 'isTakeoutList'> {
+  const headings = cells.map(normalizeHeading);
+  const columnIndices = findColumnIndices(headings);
+  // Takeout translates "Title,Note,URL,Tags,Comment", except for "URL".
+  const isTakeoutList =
+    headings[2] === 'url' &&
+    !headings.includes('name') &&
+    (columnIndices.get('name') ?? 0) === 0 &&
+    [...columnIndices.keys()].every((field) => ['name', 'note', 'url', 'tags'].includes(field));
+  if (isTakeoutList) columnIndices.set('name', 0).set('note', 1);
+  return { headings: cells.map((cell) => cell.trim()), columnIndices, isTakeoutList };
+}
+
+/** Finds the delimiter and row that give the most known headings, a name heading among them. */
+export function findCsvHeader(text: string): CsvHeader {
+  const leadingText = text.slice(0, HEADER_SEARCH_LENGTH);
+  const [header] = DELIMITERS.flatMap((delimiter) =>
+    Papa.parse<string[]>(leadingText, { delimiter, preview: HEADER_SEARCH_ROW_COUNT }).data.map(
+      (cells, rowIndex) => ({ delimiter, rowIndex, ...readHeaderRow(cells) }),
+    ),
+  )
+    .filter(({ columnIndices }) => columnIndices.has('name'))
+    .sort(
+      (left, right) =>
+        right.columnIndices.size - left.columnIndices.size ||
+        right.headings.length - left.headings.length,
+    );
+  if (!header) throw new ImportError('missingNameColumn');
+  return header;
+}

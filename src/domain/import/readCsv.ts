@@ -1,0 +1,116 @@
+import Papa from 'papaparse';
+
+import { parseDegrees } from '../coordinateText';
+import { findCountry } from '../country';
+import { hasCoordinates, type Coordinates } from '../geo';
+import { parseLocationText } from '../locationText';
+import { parseMapLink } from '../mapLink';
+import { inferCategory } from './categoryHints';
+import { findCsvHeader, type CsvField, type CsvHeader } from './csvHeader';
+import { parseBoolean } from './featureProperties';
+import { getBaseName } from './fileNames';
+import { parseGooglePlaceId } from './googlePlaceId';
+import { checkPlaceCount, ImportError } from './importError';
+import { joinLines } from './noteText';
+import type { FileEntry } from './types';
+
+const WKT_POINT_PATTERN = /^POINT ?Z? ?\( ?(\S+) ([^\s)]+)/i;
+
+type RowFields = Partial<Record<CsvField, string>>;
+
+/** Returns the trimmed cells of the rows below the header, without blank rows or repeated headers. */
+function parseDataRows(text: string, { delimiter, rowIndex, headings }: CsvHeader): string[][] {
+  const rows: string[][] = [];
+  let parsedRowCount = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    step({ data, errors: [error] }) {
+      parsedRowCount += 1;
+      if (error) {
+        throw new ImportError('unmatchedQuote', text.slice(0, error.index).split('\n').length);
+      }
+      const cells = data.map((cell) => cell.trim());
+      const isHeader = cells.every((cell, index) => cell === headings[index]);
+      if (parsedRowCount > rowIndex && !isHeader && cells.some(Boolean)) rows.push(cells);
+      checkPlaceCount(rows.length);
+    },
+  });
+  return rows;
+}
+
+function parseCoordinatesCell(cell = ''): Coordinates | null {
+  // Google My Maps writes "POINT (longitude latitude)".
+  const [, lng, lat] = WKT_POINT_PATTERN.exec(cell) ?? [];
+  if (lat && lng) return { lat: Number(lat), lng: Number(lng) };
+  const location = cell ? parseLocationText(cell) : null;
+  return location && hasCoordinates(location) ? location : null;
+}
+
+function parseAngleCells({ lat = '', lng = '' }: RowFields): Coordinates | null {
+  // Text without a digit, such as "n/a", stands for an empty cell.
+  if (!/\d/.test(lat + lng)) return null;
+  return { lat: parseDegrees(lat, 'lat'), lng: parseDegrees(lng, 'lng') };
+}
+
+function formatAddress({ address = '', city = '' }: RowFields): string {
+  return address.includes(city) ? address : [address, city].filter(Boolean).join(', ');
+}
+
+/** Returns "Heading: value" for each cell in an unknown column, or whose field is not stored. */
+function formatOtherCells(
+  cells: string[],
+  { headings, columnIndices }: CsvHeader,
+  isStored: Partial<Record<CsvField, boolean>>,
+): string[] {
+  const storedIndices = [...columnIndices]
+    .filter(([field]) => isStored[field] ?? true)
+    .map(([, columnIndex]) => columnIndex);
+  return cells.flatMap((cell, index) => {
+    if (cell === '' || storedIndices.includes(index)) return [];
+    return headings[index] ? `${headings[index]}: ${cell}` : cell;
+  });
+}
+
+function readRow(cells: string[], header: CsvHeader, listName: string): FileEntry {
+  const { headings, columnIndices, isTakeoutList } = header;
+  const fields: RowFields = {};
+  columnIndices.forEach((columnIndex, field) => (fields[field] = cells[columnIndex]));
+  const { name = '', note = '', url = '', category = '', tags = '', country = '' } = fields;
+
+  // An unquoted delimiter has shifted the cells, so no cell after it can be trusted.
+  if (cells.slice(headings.length).some(Boolean)) return { name, reason: 'extraCells' };
+  // Takeout exports saved images and web pages under the same header.
+  if (isTakeoutList && url && !parseGooglePlaceId(url) && !parseMapLink(url)) {
+    return { name, reason: 'notPlace' };
+  }
+
+  const coordinates = parseCoordinatesCell(fields.coordinates);
+  const otherCells = formatOtherCells(cells, header, {
+    tags: false,
+    coordinates: coordinates !== null,
+    category: inferCategory([category]) !== null,
+    country: findCountry(country) !== null,
+  });
+
+  return {
+    name,
+    url,
+    country,
+    note: joinLines([note, ...otherCells]),
+    address: formatAddress(fields),
+    position: parseAngleCells(fields) ?? coordinates,
+    categoryHints: [category, tags, isTakeoutList ? listName : ''],
+    visited: parseBoolean(fields.visited),
+    createdAt: '',
+    listName: isTakeoutList ? listName : undefined,
+  };
+}
+
+/** Reads a spreadsheet or a Google Takeout list, which is named by its file. */
+export function readCsv(text: string, fileName: string): FileEntry[] {
+  // Papa Parse assumes one kind of line ending per file.
+  const normalizedText = text.replace(/\r\n?/g, '\n');
+  const header = findCsvHeader(normalizedText);
+  const listName = getBaseName(fileName).replace(/\.csv$/i, '');
+  return parseDataRows(normalizedText, header).map((cells) => readRow(cells, header, listName));
+}
