@@ -1,6 +1,8 @@
 import { SECOND_MS } from '../constants/time';
 
 export const LOCK_TIMEOUT_MS = 30 * SECOND_MS;
+// Allows for a network time correction.
+const CLOCK_DRIFT_TOLERANCE_MS = 2 * SECOND_MS;
 
 export type BiometricMethod = 'faceId' | 'touchId' | 'fingerprint' | 'face' | 'iris';
 
@@ -32,4 +34,20 @@ export function getLockCredential(capabilities: BiometricCapabilities): LockCred
   if (capabilities.isEnrolled) return 'biometrics';
   // Anyone who holds the phone can revoke the Face ID permission, so that must not remove the lock.
   return capabilities.hasHardware ? 'none' : 'passcode';
+}
+
+export interface ClockReading {
+  wallTimeMs: number;
+  monotonicTimeMs: number;
+}
+
+/**
+ * The monotonic clock stops while the phone sleeps, so the wall clock measures the timeout. A wall
+ * clock that advanced less than the monotonic clock has been set back, which also counts.
+ */
+export function hasLockTimedOut(start: ClockReading, end: ClockReading): boolean {
+  const wallElapsedMs = end.wallTimeMs - start.wallTimeMs;
+  const monotonicElapsedMs = end.monotonicTimeMs - start.monotonicTimeMs;
+  const isClockSetBack = wallElapsedMs < monotonicElapsedMs - CLOCK_DRIFT_TOLERANCE_MS;
+  return isClockSetBack || wallElapsedMs >= LOCK_TIMEOUT_MS;
 }

@@ -1,7 +1,7 @@
-import { LOCK_TIMEOUT_MS } from '../domain/lock';
+import { hasLockTimedOut, type ClockReading } from '../domain/lock';
 import type { Clock } from '../types/system';
 
-/** Measures the app's time in the background against `LOCK_TIMEOUT_MS`. */
+/** Measures the app's time in the background against the lock's timeout. */
 export interface BackgroundTimer {
   /** Has no effect while the timer runs. */
   start(): void;
@@ -12,22 +12,22 @@ export interface BackgroundTimer {
 }
 
 export function createBackgroundTimer(clock: Clock): BackgroundTimer {
-  let startedAt: Date | null = null;
+  let startReading: ClockReading | null = null;
+
+  function readClock(): ClockReading {
+    return { wallTimeMs: clock.now().getTime(), monotonicTimeMs: clock.getMonotonicTimeMs() };
+  }
 
   return {
     start() {
-      startedAt ??= clock.now();
+      startReading ??= readClock();
     },
     restart() {
-      startedAt &&= clock.now();
+      startReading &&= readClock();
     },
     stop() {
-      startedAt = null;
+      startReading = null;
     },
-    hasTimedOut() {
-      if (startedAt === null) return false;
-      const elapsedMs = clock.now().getTime() - startedAt.getTime();
-      return elapsedMs < 0 || elapsedMs >= LOCK_TIMEOUT_MS;
-    },
+    hasTimedOut: () => startReading !== null && hasLockTimedOut(startReading, readClock()),
   };
 }

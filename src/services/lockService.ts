@@ -61,11 +61,12 @@ export function createLockService({
     },
 
     async canEnforceLock(capabilities) {
+      if (!capabilities.hasPasscode) return false;
       if (getLockCredential(capabilities) !== 'none') return true;
       // Some Android phones report a lockout as missing enrolment. A biometrics-only attempt
       // returns at once in both cases, and its result distinguishes them.
       const result = await showPrompt({ message: UNLOCK_MESSAGE, allowsPasscode: false });
-      return capabilities.hasPasscode && result !== 'unavailable';
+      return result !== 'unavailable';
     },
 
     async setSnapshotProtection(isProtected) {
