@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { RowGroup } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScreenContent } from '../../components/ScreenContent';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Section } from '../../components/Section';
+import { StatusView } from '../../components/StatusView';
+import { PRIVACY_SECTIONS } from './privacyTopics';
+
+export function PrivacyScreen(): ReactNode {
+  return (
+    <Screen>
+      <ScreenHeader title="Privacy" />
+      <ScreenContent>
+        <StatusView
+          icon="shield-checkmark"
+          title="Your places are yours"
+          message="No account, no tracking and no ads. The developer collects nothing."
+        />
+        {PRIVACY_SECTIONS.map((section) => (
+          <Section key={section.title} title={section.title}>
+            <RowGroup>
+              {section.topics.map(({ icon, title, text }) => (
+                <ListRow key={title} icon={icon} title={title} subtitle={text} />
+              ))}
+            </RowGroup>
+          </Section>
+        ))}
+      </ScreenContent>
+    </Screen>
+  );
+}
