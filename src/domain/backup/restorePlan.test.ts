@@ -1,0 +1,75 @@
+import { createPlace, createTombstone } from '../../../test/support/factories';
+import { mergeRecords } from '../sync/mergeRecords';
+import { getDefaultSelection, getRecordsToWrite, planRestore } from './restorePlan';
+
+const NOW = new Date('2027-01-08T12:00:00.000Z');
+const place = createPlace({ updatedAt: '2027-01-01T10:00:00.000Z' });
+const laterEdit = { ...place, name: 'Renamed', updatedAt: '2027-01-02T10:00:00.000Z' };
+const laterTombstone = createTombstone({ id: place.id, updatedAt: laterEdit.updatedAt });
+
+function getWrites({ local, backup, now = NOW, ...selection }) {
+  const plan = planRestore(local, backup, now);
+  return getRecordsToWrite(plan, { ...getDefaultSelection(plan), ...selection });
+}
+
+test('a place that the device lacks is written unchanged', () => {
+  expect(getWrites({ local: [], backup: [place] })).toEqual([place]);
+});
+
+test('a newer version in the backup replaces the saved one', () => {
+  expect(getWrites({ local: [place], backup: [laterEdit] })).toEqual([laterEdit]);
+});
+
+test('an edit made since the backup is kept', () => {
+  expect(getWrites({ local: [laterEdit], backup: [place] })).toEqual([]);
+});
+
+test('a place added since the backup is kept', () => {
+  expect(getWrites({ local: [place], backup: [] })).toEqual([]);
+});
+
+test('a place deleted since the backup is recovered with the current time', () => {
+  expect(getWrites({ local: [laterTombstone], backup: [place] })).toEqual([
+    { ...place, updatedAt: NOW.toISOString() },
+  ]);
+});
+
+test('a recovered place wins over its tombstone even on a slow clock', () => {
+  const writes = getWrites({ local: [laterTombstone], backup: [place], now: new Date(0) });
+
+  expect(mergeRecords([laterTombstone], writes)).toMatchObject([{ deleted: false }]);
+});
+
+test('a deleted place that the user deselects stays deleted', () => {
+  const recoveredIds = new Set();
+
+  expect(getWrites({ local: [laterTombstone], backup: [place], recoveredIds })).toEqual([]);
+});
+
+test('a tombstone in the backup deletes no saved place by default', () => {
+  expect(getWrites({ local: [place], backup: [laterTombstone] })).toEqual([]);
+});
+
+test('a tombstone in the backup deletes a place that the user selects', () => {
+  const removedIds = new Set([place.id]);
+
+  expect(getWrites({ local: [place], backup: [laterTombstone], removedIds })).toEqual([
+    laterTombstone,
+  ]);
+});
+
+test('a tombstone of an unknown place is written, so that sync still applies it', () => {
+  expect(getWrites({ local: [], backup: [laterTombstone] })).toEqual([laterTombstone]);
+});
+
+test('the plan separates new, updated and unchanged places', () => {
+  const [newPlace, unchangedPlace] = [createPlace(), createPlace()];
+
+  const plan = planRestore([place, unchangedPlace], [laterEdit, unchangedPlace, newPlace], NOW);
+
+  expect(plan).toMatchObject({
+    newPlaces: [newPlace],
+    updatedPlaces: [laterEdit],
+    unchangedCount: 1,
+  });
+});

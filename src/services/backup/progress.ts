@@ -1,0 +1,28 @@
+export interface Progress {
+  completedCount: number;
+  totalCount: number;
+}
+
+export interface TaskControl {
+  signal?: AbortSignal;
+  onProgress?: (progress: Progress) => void;
+}
+
+// React Native's AbortSignal has no throwIfAborted method.
+function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new Error('The task was aborted');
+}
+
+/** Processes one item at a time and reports progress. Rejects between items once aborted. */
+export async function processSequentially<Item>(
+  items: Item[],
+  { signal, onProgress }: TaskControl,
+  processItem: (item: Item) => Promise<void>,
+): Promise<void> {
+  throwIfAborted(signal);
+  for (const [index, item] of items.entries()) {
+    await processItem(item);
+    onProgress?.({ completedCount: index + 1, totalCount: items.length });
+    throwIfAborted(signal);
+  }
+}
