@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Size } from './imageTransform';
 import { timestampSchema } from './place';
 
 export const PHOTO_DIRECTORY = 'photos';
@@ -18,6 +19,10 @@ export const photoSchema = z.object({
 
 export type Photo = z.infer<typeof photoSchema>;
 
+export interface EncodedImage extends Size {
+  bytes: Uint8Array;
+}
+
 /** Returns the photo's relative path on the phone, on the server and in a backup. */
 export function getPhotoPath(photoId: string): string {
   return `${PHOTO_DIRECTORY}/${photoId}.jpg`;
@@ -31,4 +36,16 @@ export function getThumbnailPath(photoId: string): string {
 /** Returns the photo id in the name of a photo or thumbnail file, or null for another file. */
 export function parsePhotoId(fileName: string): string | null {
   return /^(.+)\.jpg$/.exec(fileName)?.[1] ?? null;
+}
+
+export function buildPhoto(id: string, { width, height, bytes }: EncodedImage, now: Date): Photo {
+  return {
+    id,
+    localPath: getPhotoPath(id),
+    width,
+    height,
+    bytes: bytes.byteLength,
+    updatedAt: now.toISOString(),
+    uploaded: false,
+  };
 }

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { ignoreError } from '../../domain/errors';
-import type { Size } from '../../domain/imageTransform';
+import type { EncodedImage } from '../../domain/photo';
 import type { FileStorage } from '../../types/fileStorage';
 import type { ImageManipulator, JpegOptions } from '../../types/photos';
 import { convertImageError } from './photoErrors';
@@ -9,13 +9,9 @@ import { convertImageError } from './photoErrors';
 export const MANIPULATOR_CACHE_DIRECTORY = 'ImageManipulator';
 const JPEG_QUALITY = 0.8;
 
-interface EncodedJpeg extends Size {
-  bytes: Uint8Array;
-}
-
 export interface JpegEncoder {
   /** Calls run one at a time, so that only one decoded image is in memory. */
-  encodeImage(uri: string, getTransform: JpegOptions['getTransform']): Promise<EncodedJpeg>;
+  encodeImage(uri: string, getTransform: JpegOptions['getTransform']): Promise<EncodedImage>;
   /** Deletes the manipulator's output that a crash left in the cache. */
   clearCache(): Promise<void>;
 }

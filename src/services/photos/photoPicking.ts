@@ -3,7 +3,7 @@ import type { DeviceState } from '../../database/deviceState';
 import { upsertPhotos } from '../../database/photoQueries';
 import { ignoreError } from '../../domain/errors';
 import { getPhotoTransform } from '../../domain/imageTransform';
-import { getPhotoPath, type Photo } from '../../domain/photo';
+import { buildPhoto } from '../../domain/photo';
 import type { PlaceDraft } from '../../domain/placeDraft';
 import type { FileStorage } from '../../types/fileStorage';
 import type { PhotoPicker, PhotoSource } from '../../types/photos';
@@ -44,27 +44,18 @@ export function createPhotoPicking(options: PhotoPickingOptions): PhotoPicking {
 
   // Failed deletions are ignored here because the cleanup at a later start repeats them.
   async function storeImage(pickedUri: string): Promise<string> {
-    const { width, height, bytes } = await jpegEncoder
+    const image = await jpegEncoder
       .encodeImage(pickedUri, getPhotoTransform)
       .finally(() => fileStorage.deleteCacheFile(pickedUri).catch(ignoreError));
-    const id = options.generateId();
-    const photo: Photo = {
-      id,
-      localPath: getPhotoPath(id),
-      width,
-      height,
-      bytes: bytes.byteLength,
-      updatedAt: options.clock.now().toISOString(),
-      uploaded: false,
-    };
-    await photoFiles.writePhoto(id, bytes);
+    const photo = buildPhoto(options.generateId(), image, options.clock.now());
+    await photoFiles.writePhoto(photo.id, image.bytes);
     try {
       await database.write((connection) => upsertPhotos(connection, [photo]));
     } catch (error) {
       await fileStorage.deleteFile(photo.localPath).catch(ignoreError);
       throw error;
     }
-    return id;
+    return photo.id;
   }
 
   function clearDraft(): Promise<void> {
