@@ -3,13 +3,14 @@ import { validateCoordinates } from '../coordinateText';
 import { findCountry } from '../country';
 import { lookUpCountryCode } from '../countryLookup';
 import { formatCoordinates } from '../format';
-import type { Coordinates } from '../geo';
+import { hasCoordinates, type Coordinates } from '../geo';
 import { parseMapLink } from '../mapLink';
 import { DEFAULT_PLACE_FIELDS, normalizePlaceFields } from '../place';
 import { sanitizeLine } from '../text';
 import { inferCategory } from './categoryHints';
 import { parseGooglePlaceId } from './googlePlaceId';
 import { joinLines, truncateText } from './noteText';
+import { getTextIdentity } from './textIdentity';
 import type { ImportedPlace, SkippedEntry, SourceEntry } from './types';
 
 /** Accepts ISO 8601 only: "01/02/2024" is ambiguous. */
@@ -37,7 +38,7 @@ export function convertEntry(entry: SourceEntry): ImportedPlace | SkippedEntry {
   const link = url ? parseMapLink(url) : null;
   const coordinates = statedCoordinates ?? link?.coordinates ?? null;
   // Takeout repeats the URL as the title of some unnamed places.
-  const statedName = entry.name === url ? '' : sanitizeLine(entry.name);
+  const statedName = entry.name === url ? '' : sanitizeLine(entry.name.replaceAll('\u00A0', ' '));
   const name = statedName || link?.name || getFallbackName(entry, coordinates);
   if (!name) return { name: entry.note, reason: 'missingNameAndLocation' };
 
@@ -62,14 +63,18 @@ export function convertEntry(entry: SourceEntry): ImportedPlace | SkippedEntry {
   };
 }
 
-/** Shortens the name and note to their limits and records which of them it shortened. */
-export function truncatePlaceText(place: ImportedPlace): ImportedPlace {
-  const truncatedText = {
+/** Applies the length limits and the fallback `externalId`. It runs after repeats are merged. */
+export function finalizePlace(place: ImportedPlace): ImportedPlace {
+  const text = {
     name: truncateText(place.name, NAME_MAX_LENGTH),
     note: truncateText(place.note, NOTE_MAX_LENGTH),
   };
-  const truncatedFields = (['name', 'note'] as const).filter(
-    (field) => truncatedText[field] !== place[field],
-  );
-  return truncatedFields.length > 0 ? { ...place, ...truncatedText, truncatedFields } : place;
+  return {
+    ...place,
+    ...text,
+    truncatedFields: (['name', 'note'] as const).filter((field) => text[field] !== place[field]),
+    // With this id, a second import recognizes the place after the user has located or renamed it.
+    externalId:
+      place.externalId ?? (hasCoordinates(place) ? null : getTextIdentity({ ...place, ...text })),
+  };
 }

@@ -1,6 +1,7 @@
 import type { Coordinates } from '../geo';
 import { normalizePlaceFields, placeSchema } from '../place';
 import { getText, parseBoolean, type Properties } from './featureProperties';
+import { convertDescription, extractHtmlText } from './htmlText';
 import type { ImportedPlace } from './types';
 
 const exportedPlaceSchema = placeSchema.omit({
@@ -9,6 +10,21 @@ const exportedPlaceSchema = placeSchema.omit({
   updatedAt: true,
   syncedEtagRev: true,
 });
+
+function removeWhitespace(text: string): string {
+  return text.replace(/\s/g, '');
+}
+
+/** `note` is exact, but other apps edit the description. A description that differs is newer. */
+function readNote(properties: Properties): string {
+  const note = getText(properties, 'note');
+  const description = getText(properties, 'description', 'desc');
+  const isUnedited =
+    description === '' ||
+    description === note ||
+    removeWhitespace(extractHtmlText(description)) === removeWhitespace(note);
+  return isUnedited ? note : convertDescription(description);
+}
 
 /** Reads a feature of this app's own export. Returns undefined for any other or an invalid one. */
 export function readExportedPlace(
@@ -19,7 +35,7 @@ export function readExportedPlace(
   const { data } = exportedPlaceSchema.safeParse({
     name: getText(properties, 'name'),
     category: getText(properties, 'category'),
-    note: getText(properties, 'note'),
+    note: readNote(properties),
     address: getText(properties, 'address'),
     lat: position?.lat ?? null,
     lng: position?.lng ?? null,

@@ -5,9 +5,8 @@ const HTML_PATTERN = /<(br|hr|img|p|div)\b[^<>]*>|<\/(a|b|i|u|em|strong|span|fon
 const BLOCK_TAG_PATTERN = /^(p|div|li|tr|hr|h[1-6])$/;
 const HIDDEN_TAG_PATTERN = /^(script|style|title)$/;
 
-/** Converts a description that may be HTML to plain text, keeping line breaks and link targets. */
-export function convertHtmlToText(description: string): string {
-  if (!HTML_PATTERN.test(description)) return description;
+/** Returns the text of `html` with its line breaks and link targets. */
+export function extractHtmlText(html: string): string {
   const lines: string[] = [];
   let line = '';
   let linkTarget = '';
@@ -34,8 +33,13 @@ export function convertHtmlToText(description: string): string {
       if (BLOCK_TAG_PATTERN.test(tagName) && line.trim()) endLine();
       isHidden = false;
     },
-  }).end(description);
+  }).end(html);
 
   endLine();
   return lines.join('\n').replace(/\n{3,}/g, '\n\n');
+}
+
+/** KML and GPX descriptions can be either HTML or plain text. */
+export function convertDescription(description: string): string {
+  return HTML_PATTERN.test(description) ? extractHtmlText(description) : description;
 }

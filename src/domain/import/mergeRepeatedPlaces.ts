@@ -1,16 +1,13 @@
 import { NOTE_MAX_LENGTH } from '../../constants/limits';
 import { formatCoordinates } from '../format';
 import { hasCoordinates } from '../geo';
+import { getTextIdentity } from './textIdentity';
 import type { ImportedPlace, ParsedImport, SkippedEntry } from './types';
 
 function getIdentityKey(place: ImportedPlace): string {
   if (place.externalId) return place.externalId;
   if (hasCoordinates(place)) return `${place.name}\0${formatCoordinates(place)}`;
   return [place.name, place.address, place.countryCode, place.note].join('\0');
-}
-
-function getAddressKey({ name, address }: ImportedPlace): string {
-  return `${name}\0${address?.replace(/[\s,]+/g, ' ')}`;
 }
 
 function mergeNotes(firstNote: string, secondNote: string): string {
@@ -42,7 +39,7 @@ export function mergeRepeatedPlaces(places: ImportedPlace[]): ParsedImport {
   const locatedPlacesByAddress = new Map(
     places
       .filter((place) => place.address && hasCoordinates(place))
-      .map((place) => [getAddressKey(place), place]),
+      .map((place) => [getTextIdentity(place), place]),
   );
   const placesByKey = new Map<string, ImportedPlace>();
   const skippedEntries: SkippedEntry[] = [];
@@ -51,7 +48,7 @@ export function mergeRepeatedPlaces(places: ImportedPlace[]): ParsedImport {
     const isIdentified = place.externalId !== null || hasCoordinates(place);
     const locatedPlace = isIdentified
       ? undefined
-      : locatedPlacesByAddress.get(getAddressKey(place));
+      : locatedPlacesByAddress.get(getTextIdentity(place));
     const key = getIdentityKey(locatedPlace ?? place);
     const earlierPlace = placesByKey.get(key);
     placesByKey.set(key, earlierPlace ? mergePlaces(earlierPlace, place) : place);

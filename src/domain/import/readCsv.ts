@@ -15,6 +15,8 @@ import { joinLines } from './noteText';
 import type { FileEntry } from './types';
 
 const WKT_POINT_PATTERN = /^POINT ?Z? ?\( ?(\S+) ([^\s)]+)/i;
+// A table that was copied from a chat keeps its Markdown fence.
+const CODE_FENCE_PATTERN = /^```\w*$/gm;
 
 type RowFields = Partial<Record<CsvField, string>>;
 
@@ -109,7 +111,7 @@ function readRow(cells: string[], header: CsvHeader, listName: string): FileEntr
 /** Reads a spreadsheet or a Google Takeout list, which is named by its file. */
 export function readCsv(text: string, fileName: string): FileEntry[] {
   // Papa Parse assumes one kind of line ending per file.
-  const normalizedText = text.replace(/\r\n?/g, '\n');
+  const normalizedText = text.replace(/\r\n?/g, '\n').replace(CODE_FENCE_PATTERN, '');
   const header = findCsvHeader(normalizedText);
   const listName = getBaseName(fileName).replace(/\.csv$/i, '');
   return parseDataRows(normalizedText, header).map((cells) => readRow(cells, header, listName));

@@ -9,7 +9,7 @@ import {
   parseBoolean,
   type Properties,
 } from './featureProperties';
-import { convertHtmlToText } from './htmlText';
+import { convertDescription } from './htmlText';
 import { joinLines } from './noteText';
 import type { FileEntry } from './types';
 
@@ -62,8 +62,8 @@ function readNote(properties: Properties, tags: string[]): string {
   const comment = properties.has('googlemapsurl') ? '' : getText(properties, 'comment', 'cmt');
   return joinLines([
     getText(properties, 'note', 'notes', 'usercomment', 'reviewtextpublished'),
-    convertHtmlToText(getText(properties, 'description', 'desc')),
-    convertHtmlToText(comment),
+    convertDescription(getText(properties, 'description', 'desc')),
+    convertDescription(comment),
     tags.length > 0 ? `Tags: ${tags.join(', ')}` : '',
   ]);
 }

@@ -1,10 +1,11 @@
-import { convertEntry, truncatePlaceText } from './convertEntry';
-import { getBaseName, hasArchiveExtension } from './fileNames';
-import { checkFileSize, checkPlaceCount, ImportError } from './importError';
+import type { ByteSource } from '../zip/zipReader';
+import { convertEntry, finalizePlace } from './convertEntry';
+import { getBaseName } from './fileNames';
+import { checkDataSize, checkPlaceCount, ImportError } from './importError';
 import { mergeRepeatedPlaces } from './mergeRepeatedPlaces';
 import { readTextFile } from './readTextFile';
 import type { FileEntry, ImportedPlace, ParsedImport, SkippedEntry } from './types';
-import { hasZipSignature, unpackArchive, type ArchiveFile } from './unpackArchive';
+import { createByteSource, isArchive, unpackArchive, type ArchiveFile } from './unpackArchive';
 
 /** An unreadable file is reported as skipped, because an export also holds unrelated files. */
 function readArchiveFile({ path, bytes }: ArchiveFile): FileEntry[] {
@@ -16,8 +17,8 @@ function readArchiveFile({ path, bytes }: ArchiveFile): FileEntry[] {
   }
 }
 
-function readArchive(archive: Uint8Array): FileEntry[] {
-  const files = unpackArchive(archive);
+async function readArchive(archive: ByteSource): Promise<FileEntry[]> {
+  const files = await unpackArchive(archive);
   const [firstFile] = files;
   if (!firstFile) throw new ImportError('noPlaceFiles');
   if (files.length === 1) return readTextFile(firstFile.path, firstFile.bytes);
@@ -31,20 +32,24 @@ function readArchive(archive: Uint8Array): FileEntry[] {
   });
 }
 
-function readEntries(fileName: string, bytes: Uint8Array): FileEntry[] {
-  if (bytes.length === 0) throw new ImportError('empty');
-  const isArchive = hasZipSignature(bytes) || hasArchiveExtension(fileName);
-  checkFileSize(bytes.length, isArchive);
-  return isArchive ? readArchive(bytes) : readTextFile(fileName, bytes);
+async function readEntries(fileName: string, source: ByteSource): Promise<FileEntry[]> {
+  if (source.size === 0) throw new ImportError('empty');
+  if (await isArchive(fileName, source)) return readArchive(source);
+  checkDataSize(source.size);
+  return readTextFile(fileName, await source.readBytes(0, source.size));
 }
 
-export function readPlaces(fileName: string, bytes: Uint8Array): ParsedImport {
+export async function readPlaces(
+  fileName: string,
+  bytes: Uint8Array | ByteSource,
+): Promise<ParsedImport> {
+  const source = 'readBytes' in bytes ? bytes : createByteSource(bytes);
   // The app's own export is never merged: two equal places in it were saved on purpose.
   const exportedPlaces: ImportedPlace[] = [];
   const convertedPlaces: ImportedPlace[] = [];
   const skippedEntries: SkippedEntry[] = [];
 
-  for (const entry of readEntries(fileName, bytes)) {
+  for (const entry of await readEntries(fileName, source)) {
     if ('reason' in entry) {
       skippedEntries.push(entry);
     } else if (entry.exportedPlace) {
@@ -58,7 +63,7 @@ export function readPlaces(fileName: string, bytes: Uint8Array): ParsedImport {
 
   const merged = mergeRepeatedPlaces(convertedPlaces);
   return {
-    places: [...exportedPlaces, ...merged.places.map(truncatePlaceText)],
+    places: [...exportedPlaces, ...merged.places.map(finalizePlace)],
     skippedEntries: [...skippedEntries, ...merged.skippedEntries],
   };
 }

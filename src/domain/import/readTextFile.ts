@@ -40,7 +40,7 @@ export function readTextFile(fileName: string, bytes: Uint8Array): FileEntry[] {
   const reader = READERS_BY_EXTENSION.get(getExtension(fileName));
   const text = decodeUtf8(bytes);
   // UTF-16 without a byte-order mark can be valid UTF-8, with a NUL beside each letter.
-  if (text === null || text.includes('\0')) {
+  if (text === null || text.slice(0, 2).includes('\0')) {
     const isTextFile = reader !== undefined || getExtension(fileName) === 'txt';
     throw new ImportError(isTextFile ? 'notUtf8' : 'unsupported');
   }

@@ -1,11 +1,8 @@
-import { unzipSync, type UnzipFileFilter, type UnzipFileInfo, type Unzipped } from 'fflate';
-
+import { readZipEntries, ZipError, type ByteSource, type ZipEntry } from '../zip/zipReader';
 import { getBaseName, hasArchiveExtension } from './fileNames';
-import { checkFileSize, ImportError } from './importError';
+import { checkDataSize, ImportError } from './importError';
 import { hasPlaceFileExtension } from './readTextFile';
 
-// Google Takeout holds each My Maps map as a KMZ, which is itself a zip.
-const MAX_NESTING_DEPTH = 1;
 const WORKBOOK_ENTRY_PATTERN = /^(xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/;
 
 export interface ArchiveFile {
@@ -13,57 +10,55 @@ export interface ArchiveFile {
   bytes: Uint8Array;
 }
 
-export function hasZipSignature(bytes: Uint8Array): boolean {
-  return /^PK[\x03\x05]/.test(String.fromCharCode(...bytes.subarray(0, 3)));
+export function createByteSource(bytes: Uint8Array): ByteSource {
+  return {
+    size: bytes.length,
+    readBytes: async (offset, length) => bytes.subarray(offset, offset + length),
+  };
 }
 
-function unzipEntries(archive: Uint8Array, filter: UnzipFileFilter): Unzipped {
+export async function isArchive(fileName: string, source: ByteSource): Promise<boolean> {
+  const signature = String.fromCharCode(...(await source.readBytes(0, 4)));
+  return signature === 'PK\x03\x04' || hasArchiveExtension(fileName);
+}
+
+async function listEntries(archive: ByteSource): Promise<ZipEntry[]> {
+  const entries = await readZipEntries(archive);
+  // macOS adds a metadata file "._name" for each file.
+  return entries.filter(({ path }) => !getBaseName(path).startsWith('._'));
+}
+
+function checkUnpackedSize(entries: ZipEntry[]): void {
+  checkDataSize(entries.reduce((totalBytes, { size }) => totalBytes + size, 0));
+}
+
+async function unpackPlaceFiles(archive: ByteSource): Promise<ArchiveFile[]> {
+  let entries = await listEntries(archive);
+  if (entries.some(({ path }) => WORKBOOK_ENTRY_PATTERN.test(path))) {
+    throw new ImportError('workbook');
+  }
+
+  // Google Takeout holds each My Maps map as a KMZ, which is itself a zip. One level is unpacked.
+  const nestedArchives = entries.filter(({ path }) => hasArchiveExtension(path));
+  checkUnpackedSize(nestedArchives);
+  for (const entry of nestedArchives) {
+    entries = entries.concat(await listEntries(createByteSource(await entry.readBytes())));
+  }
+
+  const placeEntries = entries.filter(({ path }) => hasPlaceFileExtension(path));
+  checkUnpackedSize(placeEntries);
+  const files: ArchiveFile[] = [];
+  for (const entry of placeEntries)
+    files.push({ path: entry.path, bytes: await entry.readBytes() });
+  return files;
+}
+
+/** Returns the place files of a zip. Its other files, such as photos, are never read. */
+export async function unpackArchive(archive: ByteSource): Promise<ArchiveFile[]> {
   try {
-    return unzipSync(archive, { filter });
-  } catch {
-    throw new ImportError('damaged');
+    return await unpackPlaceFiles(archive);
+  } catch (error) {
+    if (!(error instanceof ZipError)) throw error;
+    throw new ImportError(error.code === 'unsupported' ? 'unsupportedZip' : 'damaged');
   }
-}
-
-function listEntries(archive: Uint8Array): UnzipFileInfo[] {
-  const entries: UnzipFileInfo[] = [];
-  unzipEntries(archive, (entry) => {
-    entries.push(entry);
-    return false;
-  });
-  return entries;
-}
-
-/** Returns the place files of a zip. The size limits are checked before anything is inflated. */
-export function unpackArchive(rootArchive: Uint8Array): ArchiveFile[] {
-  let dataBytes = 0;
-  let nestedArchiveBytes = 0;
-
-  function unpackLevel(archive: Uint8Array, depth: number): ArchiveFile[] {
-    function isSelected({ name }: UnzipFileInfo): boolean {
-      // macOS adds a metadata file "._name" for each file.
-      if (getBaseName(name).startsWith('._')) return false;
-      return (
-        hasPlaceFileExtension(name) || (hasArchiveExtension(name) && depth < MAX_NESTING_DEPTH)
-      );
-    }
-
-    const entries = listEntries(archive);
-    if (entries.some(({ name }) => WORKBOOK_ENTRY_PATTERN.test(name))) {
-      throw new ImportError('workbook');
-    }
-    // fflate allocates `originalSize` bytes per entry and never writes past them.
-    for (const { name, size, originalSize } of entries.filter(isSelected)) {
-      if (hasArchiveExtension(name)) nestedArchiveBytes += Math.max(size, originalSize);
-      else dataBytes += Math.max(size, originalSize);
-    }
-    checkFileSize(dataBytes, false);
-    checkFileSize(nestedArchiveBytes, true);
-
-    return Object.entries(unzipEntries(archive, isSelected)).flatMap(([path, bytes]) =>
-      hasArchiveExtension(path) ? unpackLevel(bytes, depth + 1) : { path, bytes },
-    );
-  }
-
-  return unpackLevel(rootArchive, 0);
 }

@@ -1,0 +1,72 @@
+import type { Category } from '../constants/categories';
+import { selectAllPlaces } from '../database/placeQueries';
+import type { PlaceRepository } from '../database/placeRepository';
+import { ignoreError } from '../domain/errors';
+import {
+  buildImportedRecord,
+  buildImportReview,
+  type ImportReview,
+} from '../domain/import/importReview';
+import { parseImportFile } from '../domain/import/parseImportFile';
+import { createSavedPlaceIndex } from '../domain/import/savedPlaceIndex';
+import type { ImportedPlace } from '../domain/import/types';
+import type { Place } from '../domain/place';
+import type { PickedDocument } from '../types/documents';
+import type { Clock, GenerateId } from '../types/system';
+
+const PROGRESS_BATCH_SIZE = 500;
+
+export interface ImportService {
+  /** Reads `document`, then deletes it. Writes nothing. */
+  reviewDocument(document: PickedDocument): Promise<ImportReview>;
+  /** Adds `places` in one transaction and returns the added records. `onProgress` gets 0 to 1. */
+  importPlaces(
+    places: ImportedPlace[],
+    fallbackCategory: Category,
+    onProgress: (fraction: number) => void,
+  ): Promise<Place[]>;
+}
+
+interface ImportServiceOptions {
+  placeRepository: PlaceRepository;
+  clock: Clock;
+  generateId: GenerateId;
+}
+
+export function createImportService(options: ImportServiceOptions): ImportService {
+  const { placeRepository, clock, generateId } = options;
+
+  function yieldToRenderer(): Promise<void> {
+    return new Promise((resolve) => clock.startTimer(resolve, 0));
+  }
+
+  return {
+    async reviewDocument(document) {
+      try {
+        const parsedImport = await parseImportFile(document.name, document);
+        return buildImportReview(parsedImport, await placeRepository.getPlaces());
+      } finally {
+        // A copy that remains is deleted at the next launch.
+        await document.delete().catch(ignoreError);
+      }
+    },
+
+    async importPlaces(places, fallbackCategory, onProgress) {
+      const timestamp = clock.now().toISOString();
+      const records: Place[] = [];
+      for (const place of places) {
+        records.push(buildImportedRecord(place, generateId(), fallbackCategory, timestamp));
+        if (records.length % PROGRESS_BATCH_SIZE === 0) {
+          onProgress(records.length / places.length);
+          await yieldToRenderer();
+        }
+      }
+
+      return placeRepository.writeRecords('local', async (connection) => {
+        // A sync can add the same places while the review is open.
+        const index = createSavedPlaceIndex(await selectAllPlaces(connection));
+        return records.filter((record) => !index.hasDuplicate(record));
+      });
+    },
+  };
+}

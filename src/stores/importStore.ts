@@ -1,0 +1,83 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Category } from '../constants/categories';
+import { describeError } from '../domain/errors';
+import type { ImportReview } from '../domain/import/importReview';
+import type { ImportService } from '../services/importService';
+import type { PickedDocument } from '../types/documents';
+
+export type ImportStep =
+  | { status: 'reading' }
+  | { status: 'unreadable'; errorMessage: string }
+  /** `progress` is set while the places are being written, `errorMessage` after that failed. */
+  | { status: 'review'; review: ImportReview; progress?: number; errorMessage?: string }
+  | { status: 'imported'; placeIds: string[] };
+
+export interface ImportState {
+  fileName: string;
+  /** Null when no import is open. */
+  step: ImportStep | null;
+  openDocument(document: PickedDocument): Promise<void>;
+  confirmImport(fallbackCategory: Category): Promise<void>;
+  /** Releases the parsed file. A write that has started still completes. */
+  closeImport(): void;
+}
+
+export function createImportStore({
+  importService,
+}: {
+  importService: ImportService;
+}): StoreApi<ImportState> {
+  return createStore((set, get) => {
+    let sessionId = 0;
+
+    /** Returns a setter that has no effect once this import is closed or replaced by another. */
+    function createStepSetter(): (step: ImportStep) => void {
+      const initialSessionId = sessionId;
+      return (step) => {
+        if (sessionId === initialSessionId) set({ step });
+      };
+    }
+
+    return {
+      fileName: '',
+      step: null,
+
+      async openDocument(document) {
+        sessionId += 1;
+        const setStep = createStepSetter();
+        set({ fileName: document.name, step: { status: 'reading' } });
+        try {
+          setStep({ status: 'review', review: await importService.reviewDocument(document) });
+        } catch (error) {
+          setStep({ status: 'unreadable', errorMessage: describeError(error) });
+        }
+      },
+
+      async confirmImport(fallbackCategory) {
+        const { step } = get();
+        if (step?.status !== 'review' || step.progress !== undefined) return;
+        const { review } = step;
+        const setStep = createStepSetter();
+        const setProgress = (progress: number): void =>
+          setStep({ status: 'review', review, progress });
+        setProgress(0);
+        try {
+          const places = await importService.importPlaces(
+            review.newPlaces,
+            fallbackCategory,
+            setProgress,
+          );
+          setStep({ status: 'imported', placeIds: places.map((place) => place.id) });
+        } catch (error) {
+          setStep({ status: 'review', review, errorMessage: describeError(error) });
+        }
+      },
+
+      closeImport() {
+        sessionId += 1;
+        set({ step: null });
+      },
+    };
+  });
+}
