@@ -5,7 +5,7 @@ import { ImportError } from './importError';
 
 // The first wins a tie, so a comma stays in the names of a file with a single column.
 const DELIMITERS = ['\t', ';', ',', '|'];
-const HEADER_SEARCH_ROW_COUNT = 50;
+const HEADER_SEARCH_LINE_COUNT = 50;
 const HEADER_SEARCH_LENGTH = 64 * 1024;
 
 /** Headings after `normalizeHeading`. If a file has several for one field, the first here wins. */
@@ -28,7 +28,7 @@ export type CsvField = keyof typeof FIELD_HEADINGS;
 
 export interface CsvHeader {
   delimiter: string;
-  rowIndex: number;
+  lineIndex: number;
   headings: string[];
   columnIndices: Map<CsvField, number>;
   isTakeoutList: boolean;
@@ -63,13 +63,15 @@ function readHeaderRow(
   return { headings: cells.map((cell) => cell.trim()), columnIndices, isTakeoutList };
 }
 
-/** Finds the delimiter and row that give the most known headings, a name heading among them. */
+/** Finds the delimiter and line that give the most known headings, a name heading among them. */
 export function findCsvHeader(text: string): CsvHeader {
-  const leadingText = text.slice(0, HEADER_SEARCH_LENGTH);
+  // Line by line, so that a quotation mark in a title cannot extend over the header.
+  const lines = text.slice(0, HEADER_SEARCH_LENGTH).split('\n', HEADER_SEARCH_LINE_COUNT);
   const [header] = DELIMITERS.flatMap((delimiter) =>
-    Papa.parse<string[]>(leadingText, { delimiter, preview: HEADER_SEARCH_ROW_COUNT }).data.map(
-      (cells, rowIndex) => ({ delimiter, rowIndex, ...readHeaderRow(cells) }),
-    ),
+    lines.map((line, lineIndex) => {
+      const [cells = []] = Papa.parse<string[]>(line, { delimiter }).data;
+      return { delimiter, lineIndex, ...readHeaderRow(cells) };
+    }),
   )
     .filter(({ columnIndices }) => columnIndices.has('name'))
     .sort(

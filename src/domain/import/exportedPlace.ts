@@ -1,7 +1,8 @@
+import { escapeMarkup } from '../export/xml';
 import type { Coordinates } from '../geo';
 import { normalizePlaceFields, placeSchema } from '../place';
 import { getText, parseBoolean, type Properties } from './featureProperties';
-import { convertDescription, extractHtmlText } from './htmlText';
+import { convertDescription } from './htmlText';
 import type { ImportedPlace } from './types';
 
 const exportedPlaceSchema = placeSchema.omit({
@@ -11,10 +12,6 @@ const exportedPlaceSchema = placeSchema.omit({
   syncedEtagRev: true,
 });
 
-function removeWhitespace(text: string): string {
-  return text.replace(/\s/g, '');
-}
-
 /** `note` is exact, but other apps edit the description. A description that differs is newer. */
 function readNote(properties: Properties): string {
   const note = getText(properties, 'note');
@@ -22,7 +19,7 @@ function readNote(properties: Properties): string {
   const isUnedited =
     description === '' ||
     description === note ||
-    removeWhitespace(extractHtmlText(description)) === removeWhitespace(note);
+    description.replaceAll('<br>', '\n') === escapeMarkup(note);
   return isUnedited ? note : convertDescription(description);
 }
 

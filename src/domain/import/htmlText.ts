@@ -6,7 +6,7 @@ const BLOCK_TAG_PATTERN = /^(p|div|li|tr|hr|h[1-6])$/;
 const HIDDEN_TAG_PATTERN = /^(script|style|title)$/;
 
 /** Returns the text of `html` with its line breaks and link targets. */
-export function extractHtmlText(html: string): string {
+function extractHtmlText(html: string): string {
   const lines: string[] = [];
   let line = '';
   let linkTarget = '';

@@ -1,7 +1,6 @@
 import { UserFacingError } from '../errors';
+import { BYTES_PER_MB } from '../fileSize';
 import { formatInteger } from '../format';
-
-const BYTES_PER_MB = 1024 * 1024;
 
 const MAX_PLACE_COUNT = 50_000;
 /** Applies to the place files after unpacking. */

@@ -3,6 +3,10 @@ export function joinLines(lines: string[]): string {
   return [...new Set(lines)].filter(Boolean).join('\n');
 }
 
+export function formatTags(tags: string): string {
+  return tags && `Tags: ${tags}`;
+}
+
 /** Shortens `text` to `maxLength` code units, ellipsis included, without splitting an emoji. */
 export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;

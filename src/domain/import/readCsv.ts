@@ -11,7 +11,7 @@ import { parseBoolean } from './featureProperties';
 import { getBaseName } from './fileNames';
 import { parseGooglePlaceId } from './googlePlaceId';
 import { checkPlaceCount, ImportError } from './importError';
-import { joinLines } from './noteText';
+import { formatTags, joinLines } from './noteText';
 import type { FileEntry } from './types';
 
 const WKT_POINT_PATTERN = /^POINT ?Z? ?\( ?(\S+) ([^\s)]+)/i;
@@ -21,19 +21,19 @@ const CODE_FENCE_PATTERN = /^```\w*$/gm;
 type RowFields = Partial<Record<CsvField, string>>;
 
 /** Returns the trimmed cells of the rows below the header, without blank rows or repeated headers. */
-function parseDataRows(text: string, { delimiter, rowIndex, headings }: CsvHeader): string[][] {
+function parseDataRows(text: string, { delimiter, lineIndex, headings }: CsvHeader): string[][] {
   const rows: string[][] = [];
-  let parsedRowCount = 0;
-  Papa.parse<string[]>(text, {
+  const table = text.split('\n').slice(lineIndex).join('\n');
+  Papa.parse<string[]>(table, {
     delimiter,
     step({ data, errors: [error] }) {
-      parsedRowCount += 1;
       if (error) {
-        throw new ImportError('unmatchedQuote', text.slice(0, error.index).split('\n').length);
+        const lineNumber = lineIndex + table.slice(0, error.index).split('\n').length;
+        throw new ImportError('unmatchedQuote', lineNumber);
       }
       const cells = data.map((cell) => cell.trim());
       const isHeader = cells.every((cell, index) => cell === headings[index]);
-      if (parsedRowCount > rowIndex && !isHeader && cells.some(Boolean)) rows.push(cells);
+      if (!isHeader && cells.some(Boolean)) rows.push(cells);
       checkPlaceCount(rows.length);
     },
   });
@@ -88,7 +88,6 @@ function readRow(cells: string[], header: CsvHeader, listName: string): FileEntr
 
   const coordinates = parseCoordinatesCell(fields.coordinates);
   const otherCells = formatOtherCells(cells, header, {
-    tags: false,
     coordinates: coordinates !== null,
     category: inferCategory([category]) !== null,
     country: findCountry(country) !== null,
@@ -98,7 +97,7 @@ function readRow(cells: string[], header: CsvHeader, listName: string): FileEntr
     name,
     url,
     country,
-    note: joinLines([note, ...otherCells]),
+    note: joinLines([note, ...otherCells, formatTags(tags)]),
     address: formatAddress(fields),
     position: parseAngleCells(fields) ?? coordinates,
     categoryHints: [category, tags, isTakeoutList ? listName : ''],

@@ -10,7 +10,7 @@ import {
   type Properties,
 } from './featureProperties';
 import { convertDescription } from './htmlText';
-import { joinLines } from './noteText';
+import { formatTags, joinLines } from './noteText';
 import type { FileEntry } from './types';
 
 /** Most reliable first. `featuretype` and `folder` come from `readKml`. */
@@ -64,7 +64,7 @@ function readNote(properties: Properties, tags: string[]): string {
     getText(properties, 'note', 'notes', 'usercomment', 'reviewtextpublished'),
     convertDescription(getText(properties, 'description', 'desc')),
     convertDescription(comment),
-    tags.length > 0 ? `Tags: ${tags.join(', ')}` : '',
+    formatTags(tags.join(', ')),
   ]);
 }
 

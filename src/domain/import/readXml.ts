@@ -51,6 +51,12 @@ function getFolderName(folder: Element): string | undefined {
   );
 }
 
+/** togeojson would read "2,29,48,85" as longitude 2 and latitude 29. */
+function hasDecimalCommas(placemark: Element): boolean {
+  const [point] = findElements(placemark, 'Point');
+  return /(,\s*[-\d][^,]*){3}/.test((point && getElementText(point, 'coordinates')) ?? '');
+}
+
 function readKml(xmlDocument: Document): FileEntry[] {
   const placemarks = findElements(xmlDocument, 'Placemark');
   const folderNames = new Map<Node | null, string | undefined>(
@@ -62,6 +68,8 @@ function readKml(xmlDocument: Document): FileEntry[] {
     const { name = '', description, styleUrl, '@geometry-type': kind } = properties ?? {};
     const placemark = placemarks[index];
     if (!placemark) return { name, reason: kind === 'networklink' ? 'networkLink' : 'notPoint' };
+    if (geometry?.type === 'Point' && hasDecimalCommas(placemark))
+      return { name, reason: 'invalidCoordinates' };
 
     const iconNumber = /^#icon-(\d+)/.exec(styleUrl)?.[1] ?? '';
     return readFeature({

@@ -1,0 +1,101 @@
+import { parseFixture, parseText } from '../../../test/support/importFiles';
+
+const POINT = '<Point><coordinates>2.2945,48.8584</coordinates></Point>';
+
+function parseKml(content) {
+  return parseText(
+    'map.kml',
+    `<kml xmlns:mwm="https://omaps.app"><Document>${content}</Document></kml>`,
+  );
+}
+
+async function parsePlacemark(content, folderName = 'Paris') {
+  const { places } = await parseKml(
+    `<Folder><name>${folderName}</name><Placemark><name>Aida</name>${content}</Placemark></Folder>`,
+  );
+  return places[0];
+}
+
+test('a KML line is skipped and reported', async () => {
+  expect((await parseFixture('bookmarks.kml')).skippedEntries).toEqual([
+    { name: 'Walk', reason: 'notPoint' },
+  ]);
+});
+
+test('a KML network link is skipped and reported', async () => {
+  const { skippedEntries } = await parseKml(
+    '<NetworkLink><name>Trip</name><Link><href>https://example.org/map.kml</href></Link></NetworkLink>',
+  );
+
+  expect(skippedEntries).toEqual([{ name: 'Trip', reason: 'networkLink' }]);
+});
+
+test('a placemark with only an address has no coordinates', async () => {
+  expect(await parsePlacemark('<address>Opernring 7</address>')).toMatchObject({
+    address: 'Opernring 7',
+    lat: null,
+  });
+});
+
+test('the point of a placemark with several geometries is used', async () => {
+  const line = '<LineString><coordinates>1,1 2,2</coordinates></LineString>';
+
+  expect(await parsePlacemark(`<MultiGeometry>${line}${POINT}</MultiGeometry>`)).toMatchObject({
+    lat: 48.8584,
+  });
+});
+
+test('a KML point with decimal commas is skipped and reported', async () => {
+  const { skippedEntries } = await parseKml(
+    '<Placemark><name>Aida</name><Point><coordinates>2,29,48,85</coordinates></Point></Placemark>',
+  );
+
+  expect(skippedEntries).toEqual([{ name: 'Aida', reason: 'invalidCoordinates' }]);
+});
+
+test.each([
+  ['a My Maps icon', '<styleUrl>#icon-1602-0288D1-nodesc</styleUrl>', 'Food'],
+  [
+    'an Organic Maps type',
+    '<ExtendedData><mwm:featureTypes><mwm:value>tourism-guest_house</mwm:value></mwm:featureTypes></ExtendedData>',
+    'Food',
+  ],
+  ['the folder name', '', 'Hotels in Paris'],
+])('the category comes from %s', async (_, content, folderName) => {
+  expect((await parsePlacemark(content + POINT, folderName)).category).toBe('hotel');
+});
+
+test.each([
+  ['Go &lt;b&gt;early&lt;/b&gt;', 'Go early'],
+  ['<![CDATA[<p>Tea &amp; cake</p><p>Cash</p>]]>', 'Tea & cake\nCash'],
+  ['<![CDATA[<a href="https://example.org/">Menu</a>]]>', 'Menu (https://example.org/)'],
+  ['<![CDATA[<style>p{}</style><img src="a.png"><br>Terrace]]>', 'Terrace'],
+  ['<![CDATA[Ask for <the window> if < 4]]>', 'Ask for <the window> if < 4'],
+  ['Fish & chips', 'Fish & chips'],
+])('the description %s becomes the note %j', async (description, expected) => {
+  expect((await parsePlacemark(`<description>${description}</description>`)).note).toBe(expected);
+});
+
+test('a GPX track is skipped and reported', async () => {
+  const { skippedEntries } = await parseText(
+    'walk.gpx',
+    '<gpx><trk><name>Walk</name><trkseg><trkpt lat="1" lon="1"/><trkpt lat="2" lon="2"/></trkseg></trk></gpx>',
+  );
+
+  expect(skippedEntries).toEqual([{ name: 'Walk', reason: 'notPoint' }]);
+});
+
+test('a waypoint with decimal commas keeps its precision', async () => {
+  const { places } = await parseText('pins.gpx', '<gpx><wpt lat="48,8584" lon="2,2945"/></gpx>');
+
+  expect(places).toMatchObject([{ lat: 48.8584, lng: 2.2945 }]);
+});
+
+test('a waypoint without a latitude is skipped and reported', async () => {
+  const { skippedEntries } = await parseText(
+    'pins.gpx',
+    '<gpx><wpt lon="2"><name>Aida</name></wpt></gpx>',
+  );
+
+  expect(skippedEntries).toEqual([{ name: 'Aida', reason: 'invalidCoordinates' }]);
+});
