@@ -1,0 +1,36 @@
+import { CATEGORIES, DEFAULT_CATEGORY, type Category } from '../constants/categories';
+
+/** OpenStreetMap tag values that identify a category under any key. */
+const VALUES_BY_CATEGORY: Record<Category, string> = {
+  restaurant: 'restaurant fast_food food_court canteen',
+  cafe: 'cafe ice_cream bakery pastry coffee tea',
+  hotel: `hotel hostel motel guest_house apartment chalet alpine_hut wilderness_hut camp_site
+    caravan_site resort`,
+  attraction: 'attraction viewpoint',
+  shop: 'marketplace retail pharmacy supermarket',
+  museum: 'museum gallery arts_centre planetarium exhibition_centre',
+  bar: 'bar pub biergarten nightclub brewery winery distillery',
+  park: `park garden nature_reserve national_park protected_area playground dog_park picnic_site
+    forest recreation_ground`,
+  activity: `cinema theatre zoo aquarium theme_park casino public_bath spa hot_spring music_venue
+    concert_hall events_venue boat_rental bicycle_rental dive_centre winter_sports`,
+};
+
+const CATEGORY_BY_VALUE = new Map(
+  CATEGORIES.flatMap((category) =>
+    VALUES_BY_CATEGORY[category].split(/\s+/).map((value) => [value, category] as const),
+  ),
+);
+
+const CATEGORY_BY_KEY = new Map<string, Category>([
+  ['shop', 'shop'],
+  ['craft', 'shop'],
+  ['natural', 'park'],
+  ['leisure', 'activity'],
+  ['sport', 'activity'],
+  ['aerialway', 'activity'],
+]);
+
+export function getOsmCategory(osmKey = '', osmValue = ''): Category {
+  return CATEGORY_BY_VALUE.get(osmValue) ?? CATEGORY_BY_KEY.get(osmKey) ?? DEFAULT_CATEGORY;
+}
