@@ -12,6 +12,7 @@ const LABEL_COLORS = {
   filled: 'onAccent',
   filledDanger: 'onAccent',
   outlined: 'text',
+  scrim: 'white',
   text: 'accent',
   textDanger: 'danger',
 } as const satisfies Record<string, ColorName>;
@@ -87,6 +88,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderWidth: BORDER_WIDTH,
     borderColor: colors.border,
   },
+  scrim: { backgroundColor: colors.scrim },
   text: {},
   textDanger: {},
   compact: {

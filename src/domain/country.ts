@@ -40,6 +40,13 @@ export const COUNTRIES: Country[] = Object.entries(countryNames)
 
 const COUNTRIES_BY_CODE = new Map(COUNTRIES.map((country) => [country.code, country]));
 
+/** The heading of places without a country. */
+export const UNKNOWN_COUNTRY = { name: 'Unknown country', flag: '🌐' };
+
+export function formatCountry({ flag, name }: Pick<Country, 'flag' | 'name'>): string {
+  return `${flag} ${name}`;
+}
+
 export function getCountry(code: string | null): Country | null {
   return code === null ? null : (COUNTRIES_BY_CODE.get(code) ?? null);
 }

@@ -3,9 +3,12 @@ import { reportFailure, showToast } from './toast';
 import { useStores } from './useAppStore';
 import { useServices } from './useServices';
 
-/** Each action reports its own failure and resolves to whether the change was committed. */
+const UPDATE_FAILURE_TITLE = 'Couldn’t update this place';
+
+/** Each action reports its own failure. */
 interface PlaceActions {
-  setVisited: (place: Place, visited: boolean) => Promise<boolean>;
+  toggleVisited: (place: Place, options: { hasUndo: boolean }) => Promise<void>;
+  /** Resolves to whether the place was deleted. */
   confirmAndDelete: (place: Place) => Promise<boolean>;
 }
 
@@ -13,13 +16,22 @@ export function usePlaceActions(): PlaceActions {
   const { placeService, haptics } = useServices();
   const stores = useStores();
 
-  async function setVisited(place: Place, visited: boolean): Promise<boolean> {
+  function restoreVisitedState({ id, visited, visitedAt }: Place): void {
+    void reportFailure(UPDATE_FAILURE_TITLE, placeService.updatePlace(id, { visited, visitedAt }));
+  }
+
+  async function toggleVisited(place: Place, { hasUndo }: { hasUndo: boolean }): Promise<void> {
+    const visited = !place.visited;
     const isCommitted = await reportFailure(
-      'Couldn’t update this place',
+      UPDATE_FAILURE_TITLE,
       placeService.setVisited(place.id, visited),
     );
-    if (isCommitted && visited) haptics.playSuccess();
-    return isCommitted;
+    if (!isCommitted) return;
+    if (visited) haptics.playSuccess();
+    if (hasUndo) {
+      const title = visited ? 'Marked as visited' : 'Marked as not visited';
+      showToast(title, { label: 'Undo', onPress: () => restoreVisitedState(place) });
+    }
   }
 
   async function confirmAndDelete(place: Place): Promise<boolean> {
@@ -41,5 +53,5 @@ export function usePlaceActions(): PlaceActions {
     return isCommitted;
   }
 
-  return { setVisited, confirmAndDelete };
+  return { toggleVisited, confirmAndDelete };
 }

@@ -10,6 +10,7 @@ import {
   type PlaceChanges,
   type PlaceFields,
 } from '../domain/place';
+import { getChangedFields } from '../domain/placeForm';
 import type { Clock, GenerateId } from '../types/system';
 
 export class PlaceNotFoundError extends UserFacingError {
@@ -23,6 +24,11 @@ export interface PlaceService {
   addPlace(fields: PlaceFields): Promise<Place>;
   /** Overwrites only the fields in `changes`. Rejects with `PlaceNotFoundError`. */
   updatePlace(id: string, changes: PlaceChanges): Promise<void>;
+  /**
+   * Saves the fields that differ from `original`, which keeps changes synced since the form opened.
+   * If the place has been deleted since, the edit is saved as a new place.
+   */
+  saveEdit(original: Place, fields: PlaceFields): Promise<Place>;
   setVisited(id: string, visited: boolean): Promise<void>;
   /** Replaces each place with a tombstone. Unknown and deleted ids are ignored. */
   deletePlaces(ids: string[]): Promise<void>;
@@ -37,21 +43,37 @@ interface PlaceServiceOptions {
 export function createPlaceService(options: PlaceServiceOptions): PlaceService {
   const { placeRepository, clock, generateId } = options;
 
-  async function updatePlace(id: string, changes: PlaceChanges): Promise<void> {
-    await placeRepository.writeRecords('local', async (connection) => {
-      const place = (await selectRecordsByIds(connection, [id])).find(isPlace);
-      if (!place) throw new PlaceNotFoundError();
-      return [applyPlaceChanges(place, changes, clock.now())];
+  async function addPlace(fields: PlaceFields): Promise<Place> {
+    const place = buildPlace(generateId(), fields, clock.now());
+    await placeRepository.writeRecords('local', async () => [place]);
+    return place;
+  }
+
+  async function updateIfPresent(id: string, changes: PlaceChanges): Promise<Place | undefined> {
+    const [updatedPlace] = await placeRepository.writeRecords('local', async (connection) => {
+      const places = (await selectRecordsByIds(connection, [id])).filter(isPlace);
+      return places.map((place) => applyPlaceChanges(place, changes, clock.now()));
     });
+    return updatedPlace;
+  }
+
+  async function updatePlace(id: string, changes: PlaceChanges): Promise<void> {
+    if (!(await updateIfPresent(id, changes))) throw new PlaceNotFoundError();
   }
 
   return {
+    addPlace,
     updatePlace,
 
-    async addPlace(fields) {
-      const place = buildPlace(generateId(), fields, clock.now());
-      await placeRepository.writeRecords('local', async () => [place]);
-      return place;
+    async saveEdit(original, fields) {
+      const changes = getChangedFields(original, fields);
+      // Without changes, a new updatedAt would only overwrite another device's unsynced edit.
+      const place =
+        Object.keys(changes).length === 0
+          ? await placeRepository.getPlace(original.id)
+          : await updateIfPresent(original.id, changes);
+      // The original photo was deleted with its place.
+      return place ?? addPlace({ ...fields, photoId: changes.photoId ?? null });
     },
 
     setVisited: (id, visited) =>

@@ -1,28 +1,58 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Services } from '../services/createServices';
+import { startServices, type Services } from '../services/createServices';
 import { createFilterStore, type FilterState } from './filterStore';
+import { createImportStore, type ImportState } from './importStore';
+import { createLockStore, type LockState } from './lockStore';
 import { createOverlayStore, type OverlayState } from './overlayStore';
 import { createPlacesStore, type PlacesState } from './placesStore';
 import { createPositionStore, type PositionState } from './positionStore';
+import { createReminderStore, type ReminderState } from './reminderStore';
+import { createRestoreStore, type RestoreState } from './restoreStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
+import { createStartupStore, type StartupState } from './startupStore';
 
 export interface StoreStates {
   filter: FilterState;
+  restore: RestoreState;
+  import: ImportState;
+  lock: LockState;
   overlay: OverlayState;
   places: PlacesState;
   position: PositionState;
+  reminders: ReminderState;
   settings: SettingsState;
+  startup: StartupState;
 }
 
 export type Stores = { [Name in keyof StoreStates]: StoreApi<StoreStates[Name]> };
 
 export function createStores(services: Services): Stores {
+  const places = createPlacesStore(services);
+  const position = createPositionStore(services);
+  const settings = createSettingsStore(services);
+
+  const startup = createStartupStore({
+    async loadData() {
+      await settings.getState().loadSettings();
+      await places.getState().loadPlaces();
+    },
+    startServices() {
+      startServices(services);
+      void position.getState().refreshPosition();
+    },
+  });
+
   return {
     filter: createFilterStore(),
+    restore: createRestoreStore(services),
+    import: createImportStore(services),
+    lock: createLockStore(services),
     overlay: createOverlayStore(),
-    places: createPlacesStore(services),
-    position: createPositionStore(services),
-    settings: createSettingsStore(services),
+    places,
+    position,
+    reminders: createReminderStore(services),
+    settings,
+    startup,
   };
 }

@@ -18,11 +18,15 @@ export interface PositionState {
 }
 
 export function createPositionStore({
+  appState,
   location,
   positionService,
 }: Services): StoreApi<PositionState> {
-  return createStore((set) => {
+  return createStore((set, get) => {
     positionService.subscribe((position) => set({ position }));
+    appState.subscribe((status) => {
+      if (status === 'active') void get().refreshPosition();
+    });
 
     async function readPosition(isGranted: boolean): Promise<Coordinates | PositionFailure> {
       if (!isGranted) {

@@ -1,9 +1,14 @@
 import type { ComponentType, PropsWithChildren } from 'react';
 
+import type { Biometrics } from './biometrics';
 import type { OpenConnection } from './database';
+import type { DocumentPicker, Sharing } from './documents';
 import type { FileStorage } from './fileStorage';
 import type { Geocoder } from './geocoder';
 import type { LocationProvider } from './location';
+import type { ImageManipulator, PhotoPicker } from './photos';
+import type { Geofencing, Notifications, RetryTask } from './reminders';
+import type { ScreenCapture } from './screenCapture';
 import type {
   AppInfo,
   AppState,
@@ -23,8 +28,20 @@ import type {
 export interface AppDependencies {
   openConnection: OpenConnection;
   fileStorage: FileStorage;
+  documentPicker: DocumentPicker;
+  sharing: Sharing;
+
   geocoder: Geocoder;
   location: LocationProvider;
+  geofencing: Geofencing;
+  notifications: Notifications;
+  retryTask: RetryTask;
+
+  photoPicker: PhotoPicker;
+  imageManipulator: ImageManipulator;
+
+  biometrics: Biometrics;
+  screenCapture: ScreenCapture;
 
   appInfo: AppInfo;
   appState: AppState;

@@ -9,6 +9,8 @@ export interface PlaceFormParams {
   placeId?: string;
   /** Values that replace the defaults or the saved values. */
   initialFields?: Partial<PlaceFields>;
+  /** Marks `initialFields` as unsaved input, so that leaving the form asks first. */
+  isDraft?: boolean;
   /** Opens the Search tab and searches for this text. */
   initialQuery?: string;
   /** Takes precedence over the user's position. */
@@ -25,7 +27,15 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   PlaceDetail: { placeId: string };
   PlaceForm: PlaceFormParams | undefined;
+  PhotoViewer: { photoId: string; title: string };
+  Reminders: undefined;
+  ImportExport: undefined;
+  ImportReview: undefined;
+  RestoreReview: undefined;
+  UnlocatedPlaces: undefined;
+  Sync: undefined;
   About: undefined;
+  Privacy: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<

@@ -18,6 +18,7 @@ import { IconButton } from '../IconButton';
 import { Overlay } from './Overlay';
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 interface SheetProps {
   title: string;
@@ -30,8 +31,23 @@ function SheetHandle(): ReactNode {
   return <View style={useStyles().handle} />;
 }
 
-/** A bottom sheet that fits its content and scrolls when it is taller. Open while it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+function SheetHeader({ title, onClose }: Omit<SheetProps, 'children'>): ReactNode {
+  return (
+    <View style={useStyles().header}>
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+      <IconButton icon="close" label="Close" color="textMuted" onPress={onClose} />
+    </View>
+  );
+}
+
+function SheetFrame({
+  title,
+  onClose,
+  isFullHeight,
+  children,
+}: SheetProps & { isFullHeight: boolean }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useAnnouncement(title);
@@ -43,6 +59,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
+          enableDynamicSizing={!isFullHeight}
+          snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
           topInset={insets.top + SPACING.xxl}
           animationConfigs={ANIMATION_CONFIG}
           handleComponent={SheetHandle}
@@ -50,20 +68,34 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           style={styles.sheet}
           onClose={onClose}
         >
-          <BottomSheetScrollView>
-            <View style={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}>
-              <View style={styles.header}>
-                <AppText role="heading" variant="heading">
-                  {title}
-                </AppText>
-                <IconButton icon="close" label="Close" color="textMuted" onPress={onClose} />
-              </View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
+          {children}
         </BottomSheet>
       </View>
     </Overlay>
+  );
+}
+
+/** A bottom sheet that fits its content and scrolls when it is taller. Open while it is mounted. */
+export function Sheet({ children, ...headerProps }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + SCREEN_MARGIN;
+  return (
+    <SheetFrame {...headerProps} isFullHeight={false}>
+      <BottomSheetScrollView>
+        <SheetHeader {...headerProps} />
+        <View style={[styles.content, { paddingBottom }]}>{children}</View>
+      </BottomSheetScrollView>
+    </SheetFrame>
+  );
+}
+
+/** A sheet of constant height, for `children` that include their own list. */
+export function FullHeightSheet({ children, ...headerProps }: SheetProps): ReactNode {
+  return (
+    <SheetFrame {...headerProps} isFullHeight>
+      <SheetHeader {...headerProps} />
+      {children}
+    </SheetFrame>
   );
 }
 
@@ -87,6 +119,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginRight: -SPACING.sm,
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: SPACING.md,
+    paddingBottom: SPACING.sm,
   },
 }));

@@ -1,0 +1,43 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import type { Theme } from '../domain/theme';
+import { useTheme } from '../hooks/useTheme';
+import { AboutScreen } from '../screens/about/AboutScreen';
+import { PlaceDetailScreen } from '../screens/placeDetail/PlaceDetailScreen';
+import { PlaceFormScreen } from '../screens/placeForm/PlaceFormScreen';
+import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
+import type { StackParams } from '../types/routes';
+import { navigationRef } from './navigationRef';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+// The navigator paints these colours behind a screen transition.
+function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background, card: colors.surface },
+  };
+}
+
+export function AppNavigator(): ReactNode {
+  const theme = useTheme();
+  return (
+    <NavigationContainer ref={navigationRef} theme={createNavigationTheme(theme)}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
+        <Stack.Screen name="PlaceForm" component={PlaceFormScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { RowGroup } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { formatDate } from '../../domain/format';
+import { hasCoordinates } from '../../domain/geo';
+import type { Place } from '../../domain/place';
+import { useServices } from '../../hooks/useServices';
+import { AddressRow } from './AddressRow';
+
+export function PlaceAttributes({ place }: { place: Place }): ReactNode {
+  const { languageTag } = useServices().locale;
+  const visitedTitle = place.visitedAt
+    ? `Visited ${formatDate(place.visitedAt, languageTag)}`
+    : 'Visited';
+  return (
+    <RowGroup>
+      {place.visited && (
+        <ListRow icon="checkmark-circle" iconColor="success" title={visitedTitle} />
+      )}
+      {(place.address !== null || hasCoordinates(place)) && <AddressRow place={place} />}
+      <ListRow
+        icon="calendar-outline"
+        title={`Added ${formatDate(place.createdAt, languageTag)}`}
+      />
+    </RowGroup>
+  );
+}

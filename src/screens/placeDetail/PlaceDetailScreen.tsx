@@ -1,0 +1,38 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { PlaceNotFound } from '../../components/PlaceNotFound';
+import type { Place } from '../../domain/place';
+import { usePlace } from '../../hooks/usePlace';
+import { usePlaceActions } from '../../hooks/usePlaceActions';
+import type { StackScreenProps } from '../../types/routes';
+import { DetailLayout } from './DetailLayout';
+import { NoteCard } from './NoteCard';
+import { PlaceAttributes } from './PlaceAttributes';
+import { PlaceSummary } from './PlaceSummary';
+
+export function PlaceDetailScreen({
+  route,
+  navigation,
+}: StackScreenProps<'PlaceDetail'>): ReactNode {
+  const { confirmAndDelete } = usePlaceActions();
+  // Stays on screen during the exit transition, instead of the not-found state.
+  const [deletedPlace, setDeletedPlace] = useState<Place | null>(null);
+  const place = usePlace(route.params.placeId) ?? deletedPlace;
+  if (!place) return <PlaceNotFound />;
+
+  async function deletePlace(target: Place): Promise<void> {
+    setDeletedPlace(target);
+    if (await confirmAndDelete(target)) navigation.goBack();
+    else setDeletedPlace(null);
+  }
+
+  return (
+    <DetailLayout place={place}>
+      <PlaceSummary place={place} />
+      {place.note !== '' && <NoteCard note={place.note} />}
+      <PlaceAttributes place={place} />
+      <Button label="Delete place" variant="textDanger" onPress={() => deletePlace(place)} />
+    </DetailLayout>
+  );
+}

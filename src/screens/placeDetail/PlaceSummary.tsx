@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { CategoryLine } from '../../components/CategoryLine';
+import { SPACING } from '../../constants/layout';
+import { formatCountry, getCountry } from '../../domain/country';
+import type { Place } from '../../domain/place';
+import { buildMapsUrl } from '../../domain/placeLinks';
+import { useDistanceLabel } from '../../hooks/useDistanceLabel';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { usePlaceActions } from '../../hooks/usePlaceActions';
+
+export function PlaceSummary({ place }: { place: Place }): ReactNode {
+  const { toggleVisited } = usePlaceActions();
+  const openUrl = useOpenUrl();
+  const distanceLabel = useDistanceLabel(place);
+  const country = getCountry(place.countryCode);
+
+  return (
+    <>
+      <View style={{ gap: SPACING.xs }}>
+        <CategoryLine
+          category={place.category}
+          details={[country && formatCountry(country), distanceLabel && `${distanceLabel} away`]}
+        />
+        <AppText role="heading" variant="display" selectable>
+          {place.name}
+        </AppText>
+      </View>
+      <ButtonRow>
+        <Button
+          label={place.visited ? 'Unmark' : 'Mark visited'}
+          icon={place.visited ? 'arrow-undo-outline' : 'checkmark-circle-outline'}
+          variant={place.visited ? 'outlined' : 'filled'}
+          // Unmarking clears the visit date, which only Undo can bring back.
+          onPress={() => toggleVisited(place, { hasUndo: place.visited })}
+        />
+        <Button
+          label="Open in maps"
+          icon="navigate-outline"
+          variant="outlined"
+          onPress={() => openUrl(buildMapsUrl(place, Platform.OS === 'ios' ? 'maps' : 'geo'))}
+        />
+      </ButtonRow>
+    </>
+  );
+}

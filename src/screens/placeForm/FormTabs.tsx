@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { Notice } from '../../components/Notice';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import type { FormSearch, FormTab } from './useFormSearch';
+
+const TABS: { value: FormTab; label: string }[] = [
+  { value: 'search', label: 'Search' },
+  { value: 'manual', label: 'Manual' },
+];
+
+export function FormTabs({ formSearch }: { formSearch: FormSearch }): ReactNode {
+  const { tab, setTab, isSearchUnavailable } = formSearch;
+  return (
+    <>
+      <SegmentedControl
+        label="How to enter the place"
+        segmentRole="tab"
+        options={TABS}
+        value={tab}
+        onChange={setTab}
+      />
+      {isSearchUnavailable && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          title="Search needs a connection — add manually"
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppTextInput, type AppTextInputProps } from '../../components/AppTextInput';
+import { FieldError } from '../../components/FieldError';
+import { Icon, type IconName } from '../../components/Icon';
+import { SIZES, SPACING } from '../../constants/layout';
+
+interface InputRowProps extends Omit<AppTextInputProps, 'onFocus' | 'onBlur'> {
+  icon: IconName;
+  label: string;
+  error?: string;
+}
+
+/** An input that is a row of a `RowGroup`. */
+export function InputRow({ icon, label, error, ...inputProps }: InputRowProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.container, error ? styles.withError : null]}>
+      <View style={styles.row}>
+        <Icon name={icon} color={isFocused ? 'accent' : 'textMuted'} />
+        <AppTextInput
+          aria-label={label}
+          placeholder={label}
+          {...inputProps}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+        />
+      </View>
+      {error ? <FieldError message={error} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: SPACING.lg },
+  withError: { paddingBottom: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: SIZES.control },
+});

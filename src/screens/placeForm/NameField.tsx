@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import { TextField } from '../../components/TextField';
+import type { PlaceFormValues } from '../../domain/placeForm';
+
+export function NameField(): ReactNode {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController<PlaceFormValues, 'name'>({ name: 'name' });
+  return (
+    <TextField
+      ref={ref}
+      label="Name"
+      placeholder="Place name"
+      autoCapitalize="words"
+      enterKeyHint="done"
+      value={value}
+      error={fieldState.error?.message}
+      onChangeText={onChange}
+    />
+  );
+}

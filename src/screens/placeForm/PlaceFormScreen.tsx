@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { PlaceNotFound } from '../../components/PlaceNotFound';
+import { Screen } from '../../components/Screen';
+import { ScreenContent } from '../../components/ScreenContent';
+import type { Place } from '../../domain/place';
+import { usePlace } from '../../hooks/usePlace';
+import type { PlaceFormParams, StackScreenProps } from '../../types/routes';
+import { DuplicateWarning } from './DuplicateWarning';
+import { FormHeader } from './FormHeader';
+import { FormTabs } from './FormTabs';
+import { ManualTab } from './ManualTab';
+import { NoteField } from './NoteField';
+import { SearchTab } from './SearchTab';
+import { useFormSearch } from './useFormSearch';
+import { usePlaceForm } from './usePlaceForm';
+
+interface PlaceFormProps {
+  savedPlace: Place | null;
+  params: PlaceFormParams;
+}
+
+export function PlaceFormScreen({ route }: StackScreenProps<'PlaceForm'>): ReactNode {
+  const params = route.params ?? {};
+  // The form compares against the place as it was on opening, even if a sync changes it.
+  const [savedPlace] = useState(usePlace(params.placeId));
+  if (params.placeId && !savedPlace) return <PlaceNotFound />;
+  return <PlaceForm savedPlace={savedPlace} params={params} />;
+}
+
+function PlaceForm({ savedPlace, params }: PlaceFormProps): ReactNode {
+  const { form, submitForm } = usePlaceForm(savedPlace, params);
+  const formSearch = useFormSearch(form, params);
+  const areFieldsVisible = formSearch.tab === 'manual' || formSearch.hasSelectedResult;
+
+  return (
+    <FormProvider {...form}>
+      <Screen>
+        <FormHeader
+          title={savedPlace ? 'Edit place' : 'Add place'}
+          canSave={areFieldsVisible}
+          onSave={() => submitForm(() => formSearch.setTab('manual'))}
+        />
+        <ScreenContent>
+          <FormTabs formSearch={formSearch} />
+          {areFieldsVisible && <DuplicateWarning ownId={savedPlace?.id} />}
+          {formSearch.tab === 'search' ? <SearchTab formSearch={formSearch} /> : <ManualTab />}
+          {areFieldsVisible && <NoteField />}
+        </ScreenContent>
+      </Screen>
+    </FormProvider>
+  );
+}

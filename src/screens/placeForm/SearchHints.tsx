@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { RowGroup } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+
+export function SearchHints(): ReactNode {
+  return (
+    <RowGroup>
+      <ListRow
+        icon="earth-outline"
+        iconColor="accent"
+        title="Search anywhere"
+        subtitle="Add the city for better results, like “tile museum Lisbon”."
+      />
+      <ListRow
+        icon="shield-checkmark-outline"
+        iconColor="accent"
+        title="Nothing is sent as you type"
+        subtitle="A search sends your words and your rough area, and nothing else."
+      />
+    </RowGroup>
+  );
+}

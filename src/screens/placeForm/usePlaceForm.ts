@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+
+import type { Place, PlaceFields } from '../../domain/place';
+import {
+  getInitialFormValues,
+  placeFormSchema,
+  type PlaceFormValues,
+} from '../../domain/placeForm';
+import { reportFailure } from '../../hooks/toast';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useServices } from '../../hooks/useServices';
+import type { PlaceFormParams } from '../../types/routes';
+import type { PlaceFormApi } from './formValues';
+
+interface PlaceFormControls {
+  form: PlaceFormApi;
+  submitForm: (onInvalid: () => void) => Promise<void>;
+}
+
+/** Owns the form's values, saving, and the confirmation before unsaved changes are discarded. */
+export function usePlaceForm(
+  savedPlace: Place | null,
+  { initialFields, isDraft = false }: PlaceFormParams,
+): PlaceFormControls {
+  const { placeService, haptics } = useServices();
+  const navigation = useAppNavigation();
+  const requestConfirmation = useConfirmation();
+  // A ref, because the second tap of a double tap arrives before the next render.
+  const saveStatusRef = useRef<'unsaved' | 'saving' | 'saved'>('unsaved');
+
+  const form = useForm<PlaceFormValues>({
+    defaultValues: getInitialFormValues(savedPlace, initialFields),
+    resolver: zodResolver(placeFormSchema),
+  });
+  const { isDirty } = useFormState({ control: form.control });
+
+  usePreventRemove(isDirty || isDraft, async ({ data }) => {
+    if (saveStatusRef.current === 'saving') return;
+    const canLeave =
+      saveStatusRef.current === 'saved' ||
+      (await requestConfirmation({
+        title: savedPlace ? 'Discard your changes?' : 'Discard this place?',
+        message: 'What you entered here hasn’t been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (canLeave) navigation.dispatch(data.action);
+  });
+
+  async function commitAndLeave(fields: PlaceFields): Promise<void> {
+    const place = await (savedPlace
+      ? placeService.saveEdit(savedPlace, fields)
+      : placeService.addPlace(fields));
+    saveStatusRef.current = 'saved';
+    haptics.playSuccess();
+    if (savedPlace) navigation.popTo('PlaceDetail', { placeId: place.id });
+    else navigation.replace('PlaceDetail', { placeId: place.id });
+  }
+
+  async function saveFields(fields: PlaceFields): Promise<void> {
+    if (saveStatusRef.current !== 'unsaved') return;
+    saveStatusRef.current = 'saving';
+    const isSaved = await reportFailure('Couldn’t save this place', commitAndLeave(fields));
+    if (!isSaved) saveStatusRef.current = 'unsaved';
+  }
+
+  return { form, submitForm: (onInvalid) => form.handleSubmit(saveFields, onInvalid)() };
+}

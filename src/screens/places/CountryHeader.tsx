@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { CONTENT_COLUMN, SCREEN_MARGIN, SPACING } from '../../constants/layout';
+import { UNKNOWN_COUNTRY } from '../../domain/country';
+import { formatCount, formatInteger } from '../../domain/format';
+import type { SectionItem } from '../../domain/placeList';
+import { createStylesHook } from '../../hooks/useTheme';
+
+interface CountryHeaderProps {
+  section: SectionItem;
+  /** FlashList draws a sticky header as a second copy, which screen readers must skip. */
+  isStickyCopy: boolean;
+  onPress: () => void;
+}
+
+export function CountryHeader({ section, isStickyCopy, onPress }: CountryHeaderProps): ReactNode {
+  const styles = useStyles();
+  const { flag, name } = section.country ?? UNKNOWN_COUNTRY;
+  return (
+    <View aria-hidden={isStickyCopy} style={styles.background}>
+      <Touchable
+        aria-label={`${name}, ${formatCount(section.placeCount, 'place')}`}
+        accessibilityHint="Opens the list of countries"
+        style={styles.header}
+        onPress={onPress}
+      >
+        <AppText variant="section">{flag}</AppText>
+        <AppText role="heading" variant="section">
+          {name}
+        </AppText>
+        <Icon name="chevron-down" size="xs" color="textMuted" />
+        <AppText variant="caption" weight="medium" color="textMuted" style={styles.count}>
+          {formatInteger(section.placeCount)}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  background: { backgroundColor: colors.background },
+  header: {
+    ...CONTENT_COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SCREEN_MARGIN + SPACING.xxs,
+  },
+  count: { flexShrink: 0, marginLeft: 'auto' },
+}));

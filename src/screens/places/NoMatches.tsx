@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { StatusView } from '../../components/StatusView';
+import { SCREEN_MARGIN } from '../../constants/layout';
+import { useAppStore } from '../../hooks/useAppStore';
+
+export function NoMatches(): ReactNode {
+  const clearFilter = useAppStore('filter', (state) => state.clearFilter);
+  return (
+    <View style={{ paddingHorizontal: SCREEN_MARGIN }}>
+      <StatusView
+        icon="search"
+        title="No matches"
+        message="None of your places fit this search and these filters."
+      >
+        <Button label="Clear filters" variant="outlined" onPress={clearFilter} />
+      </StatusView>
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { ScreenContent } from '../../components/ScreenContent';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { StatusView } from '../../components/StatusView';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { NoPlacesIllustration } from './NoPlacesIllustration';
+
+export function NoPlaces(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <ScreenContent>
+      <ScreenTitle title="Places" />
+      <StatusView
+        illustration={<NoPlacesIllustration />}
+        title="No places yet"
+        message="Heard of somewhere good? Save it here. It stays on your phone."
+      >
+        <Button label="Add a place" icon="add" onPress={() => navigation.navigate('PlaceForm')} />
+      </StatusView>
+    </ScreenContent>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '../../components/Screen';
+import { useAppStore } from '../../hooks/useAppStore';
+import { AddButton } from './AddButton';
+import { NoPlaces } from './NoPlaces';
+import { PlaceList } from './PlaceList';
+
+export function PlacesScreen(): ReactNode {
+  const hasPlaces = useAppStore('places', (state) => state.entries.length > 0);
+  return (
+    <Screen>
+      {hasPlaces ? <PlaceList /> : <NoPlaces />}
+      {hasPlaces && <AddButton />}
+    </Screen>
+  );
+}

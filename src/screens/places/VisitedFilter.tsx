@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { SwitchIndicator } from '../../components/SwitchIndicator';
+import { Touchable } from '../../components/Touchable';
+import { SPACING } from '../../constants/layout';
+import { useAppStore } from '../../hooks/useAppStore';
+
+export function VisitedFilter(): ReactNode {
+  const showVisited = useAppStore('filter', (state) => state.filter.showVisited);
+  const updateFilter = useAppStore('filter', (state) => state.updateFilter);
+  return (
+    <Touchable
+      role="switch"
+      aria-label="Show visited"
+      aria-checked={showVisited}
+      style={styles.toggle}
+      onPress={() => updateFilter({ showVisited: !showVisited })}
+    >
+      <AppText variant="label" weight="medium" color="textMuted">
+        Show visited
+      </AppText>
+      <SwitchIndicator isOn={showVisited} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { Card, RowGroup } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScreenContent } from '../../components/ScreenContent';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { Section } from '../../components/Section';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { TextSizeControl } from './TextSizeControl';
+import { ThemeControl } from './ThemeControl';
+
+export function SettingsScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Screen>
+      <ScreenContent>
+        <ScreenTitle title="Settings" />
+        <Section title="Appearance">
+          <Card>
+            <ThemeControl />
+            <TextSizeControl />
+          </Card>
+        </Section>
+        <Section title="Your places">
+          <RowGroup>
+            <ListRow
+              icon="information-circle-outline"
+              title="About"
+              onPress={() => navigation.navigate('About')}
+            />
+          </RowGroup>
+        </Section>
+      </ScreenContent>
+    </Screen>
+  );
+}
