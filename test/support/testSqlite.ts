@@ -38,6 +38,7 @@ export function createTestSqlite(fileBytes?: Uint8Array) {
     beforeStatement: (_sql: string): unknown => undefined,
     openConnection: async () => connection,
     selectRows: connection.getAllAsync,
+    waitUntilLoaded: async () => void (await databasePromise),
     exportFile: async () => (await databasePromise).export(),
 
     /** Makes every statement that matches `pattern` fail, until the returned function is called. */

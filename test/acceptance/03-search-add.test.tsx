@@ -1,0 +1,21 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../support/renderApp';
+import { enterText, pressButton } from '../support/userActions';
+
+beforeEach(async () => {
+  await renderApp();
+  await pressButton('Add a place');
+  await enterText('Search for a place', 'museum');
+  await pressButton('Search');
+  await pressButton(/^City Museum,/);
+  await pressButton('Save');
+});
+
+test('a searched place has coordinates', () => {
+  expect(screen.getByText('1.29000, 103.85000')).toBeOnTheScreen();
+});
+
+test('a searched place has a country', () => {
+  expect(screen.getByText(/🇸🇬 Singapore/)).toBeOnTheScreen();
+});
