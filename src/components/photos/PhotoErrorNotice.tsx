@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { describeError } from '../../domain/errors';
+import { useServices } from '../../hooks/useServices';
+import { PhotoPermissionError } from '../../services/photos/photoErrors';
+import { Notice } from '../Notice';
+
+export function PhotoErrorNotice({ error }: { error: unknown }): ReactNode {
+  const { linking } = useServices();
+  if (error === null) return null;
+  if (error instanceof PhotoPermissionError) {
+    return (
+      <Notice
+        tone="warning"
+        title={error.source === 'camera' ? 'Camera access is off' : 'Photo access is off'}
+        message={error.message}
+        action={{ label: 'Open settings', onPress: () => void linking.openSettings() }}
+      />
+    );
+  }
+  return <Notice tone="danger" title="Couldn’t add the photo" message={describeError(error)} />;
+}

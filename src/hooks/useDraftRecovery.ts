@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+
+import { describeError } from '../domain/errors';
+import { reportFailure, showErrorToast } from './toast';
+import { useAppNavigation } from './useAppNavigation';
+import { useServices } from './useServices';
+
+/** Reopens the form if Android destroyed the app while the camera or the photo library was open. */
+export function useDraftRecovery(): void {
+  const { photoService } = useServices();
+  const navigation = useAppNavigation();
+
+  useEffect(() => {
+    async function reopenForm(): Promise<void> {
+      const recovered = await photoService.recoverDraft();
+      if (recovered === null) return;
+      const { draft, photoError } = recovered;
+      navigation.navigate('PlaceForm', {
+        placeId: draft.placeId ?? undefined,
+        initialFields: draft.changes,
+      });
+      if (photoError) showErrorToast('Couldn’t add the photo', describeError(photoError));
+    }
+
+    void reportFailure('Couldn’t reopen your unsaved place', reopenForm());
+  }, [photoService, navigation]);
+}

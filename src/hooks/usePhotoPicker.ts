@@ -1,0 +1,38 @@
+import { useState } from 'react';
+
+import type { PlaceDraft } from '../domain/placeDraft';
+import type { PhotoSource } from '../types/photos';
+import { useServices } from './useServices';
+
+export interface PhotoPickerState {
+  /** True from the opening of the picker until `attachPhoto` has finished. */
+  isBusy: boolean;
+  /** The failure of the last attempt, or null. */
+  error: unknown;
+  clearError: () => void;
+  /** Never rejects. */
+  pickPhoto: (source: PhotoSource) => Promise<void>;
+}
+
+export function usePhotoPicker(
+  getDraft: () => PlaceDraft,
+  attachPhoto: (photoId: string) => void | Promise<void>,
+): PhotoPickerState {
+  const { photoService } = useServices();
+  const [isBusy, setIsBusy] = useState(false);
+  const [error, setError] = useState<unknown>(null);
+
+  async function pickAndAttachPhoto(source: PhotoSource): Promise<void> {
+    const photoId = await photoService.pickPhoto(source, getDraft());
+    if (photoId !== null) await attachPhoto(photoId);
+  }
+
+  async function pickPhoto(source: PhotoSource): Promise<void> {
+    setError(null);
+    setIsBusy(true);
+    await pickAndAttachPhoto(source).catch(setError);
+    setIsBusy(false);
+  }
+
+  return { isBusy, error, clearError: () => setError(null), pickPhoto };
+}

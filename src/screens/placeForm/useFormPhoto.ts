@@ -1,0 +1,51 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+
+import type { PlaceFields } from '../../domain/place';
+import type { PlaceDraft } from '../../domain/placeDraft';
+import { usePhotoPicker, type PhotoPickerState } from '../../hooks/usePhotoPicker';
+import { useServices } from '../../hooks/useServices';
+import type { PhotoSource } from '../../types/photos';
+
+export interface FormPhoto extends PhotoPickerState {
+  photoId: string | null;
+  removePhoto: () => void;
+}
+
+/** Edits the form's `photoId`. When the form closes, the photos that it did not save are deleted. */
+export function useFormPhoto(
+  form: UseFormReturn<PlaceFields>,
+  getDraft: () => PlaceDraft,
+): FormPhoto {
+  const { photoService } = useServices();
+  const photoId = useWatch({ control: form.control, name: 'photoId' });
+  const usedPhotoIds = useRef([photoId]);
+  const lastPick = useRef(Promise.resolve());
+
+  function setPhotoId(newPhotoId: string | null): void {
+    usedPhotoIds.current.push(newPhotoId);
+    form.setValue('photoId', newPhotoId, { shouldDirty: true });
+  }
+
+  const picker = usePhotoPicker(getDraft, setPhotoId);
+
+  function pickPhoto(source: PhotoSource): Promise<void> {
+    lastPick.current = picker.pickPhoto(source);
+    return lastPick.current;
+  }
+
+  function removePhoto(): void {
+    picker.clearError();
+    setPhotoId(null);
+  }
+
+  const discardUnsavedPhotos = useEffectEvent(async () => {
+    // If Android destroyed the activity, the pick never settles and the draft keeps its photo.
+    await lastPick.current;
+    await photoService.discardPhotos(usedPhotoIds.current.filter((id) => id !== null));
+  });
+
+  useEffect(() => () => void discardUnsavedPhotos(), []);
+
+  return { ...picker, photoId, pickPhoto, removePhoto };
+}
