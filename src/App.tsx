@@ -9,6 +9,7 @@ import { ThemeProvider } from './components/ThemeProvider';
 import { StoresContext } from './hooks/useAppStore';
 import { ServicesContext } from './hooks/useServices';
 import { AppNavigator } from './navigation/AppNavigator';
+import { LockGate } from './screens/lock/LockGate';
 import { RecoveryScreen } from './screens/startup/RecoveryScreen';
 import { StartupGate } from './screens/startup/StartupGate';
 import { getAppInstance } from './stores/appInstance';
@@ -18,11 +19,13 @@ function AppContent(): ReactNode {
   return (
     <ThemeProvider>
       <StartupGate>
-        <ErrorBoundary FallbackComponent={RecoveryScreen}>
-          <OverlayHost>
-            <AppNavigator />
-          </OverlayHost>
-        </ErrorBoundary>
+        <LockGate>
+          <ErrorBoundary FallbackComponent={RecoveryScreen}>
+            <OverlayHost>
+              <AppNavigator />
+            </OverlayHost>
+          </ErrorBoundary>
+        </LockGate>
       </StartupGate>
     </ThemeProvider>
   );

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import type { Theme } from '../domain/theme';
 import { useTheme } from '../hooks/useTheme';
 import { AboutScreen } from '../screens/about/AboutScreen';
+import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
 import { PlaceDetailScreen } from '../screens/placeDetail/PlaceDetailScreen';
 import { PlaceFormScreen } from '../screens/placeForm/PlaceFormScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
@@ -35,6 +36,11 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
         <Stack.Screen name="PlaceForm" component={PlaceFormScreen} />
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerScreen}
+          options={{ animation: 'fade', gestureEnabled: false }}
+        />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { useDraftRecovery } from '../hooks/useDraftRecovery';
 import { PlacesScreen } from '../screens/places/PlacesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabParams } from '../types/routes';
@@ -9,6 +10,8 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactNode {
+  useDraftRecovery();
+
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Places" component={PlacesScreen} />
