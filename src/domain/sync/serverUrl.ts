@@ -1,0 +1,106 @@
+import ipaddr from 'ipaddr.js';
+
+import { PLACES_FILE_NAME } from './placesFile';
+
+const SCHEME = /^([a-z][a-z\d+.-]*):\/\//i;
+
+/** File managers copy WebDAV addresses with the dav and webdav schemes. */
+const HTTP_SCHEMES = new Map([
+  ['https', 'https'],
+  ['davs', 'https'],
+  ['webdavs', 'https'],
+  ['http', 'http'],
+  ['dav', 'http'],
+  ['webdav', 'http'],
+]);
+
+// Mesh VPNs assign addresses from the carrier-grade NAT range.
+const PRIVATE_IP_RANGES = ['private', 'uniqueLocal', 'linkLocal', 'carrierGradeNat'];
+
+/** Matches the path of a Nextcloud web page from the end of its installation directory. */
+const NEXTCLOUD_PAGE = /\/(index\.php|apps\/(files|dashboard)|settings\/user)\/|\/login\/$/;
+const NEXTCLOUD_DEFAULT_DIRECTORY = 'Someplace';
+
+type HostScope = 'loopback' | 'private' | 'public';
+
+/** `secure` is HTTPS, or HTTP that never leaves the device. */
+export type TransportSecurity = 'secure' | 'privateCleartext' | 'publicCleartext';
+
+function getHostScope(hostname: string): HostScope {
+  const address = hostname.replace(/^\[|\]$/g, '');
+  if (ipaddr.isValid(address)) {
+    const range = ipaddr.process(address).range();
+    if (range === 'loopback') return 'loopback';
+    return PRIVATE_IP_RANGES.includes(range) ? 'private' : 'public';
+  }
+  if (hostname === 'localhost') return 'loopback';
+  return hostname.endsWith('.local') || !hostname.includes('.') ? 'private' : 'public';
+}
+
+export function getTransportSecurity(serverUrl: string): TransportSecurity {
+  const { protocol, hostname } = new URL(serverUrl);
+  const scope = getHostScope(hostname);
+  if (protocol === 'https:' || scope === 'loopback') return 'secure';
+  return scope === 'private' ? 'privateCleartext' : 'publicCleartext';
+}
+
+function parseTypedUrl(text: string): URL | null {
+  const trimmedText = text.trim();
+  const scheme = HTTP_SCHEMES.get(SCHEME.exec(trimmedText)?.[1]?.toLowerCase() ?? 'https');
+  if (!scheme || trimmedText.startsWith('/')) return null;
+  try {
+    return new URL(`${scheme}://${trimmedText.replace(SCHEME, '')}`);
+  } catch {
+    return null;
+  }
+}
+
+function decodePathSegment(segment: string): string {
+  try {
+    return decodeURIComponent(segment.replace(/%(?![\da-f]{2})/gi, '%25'));
+  } catch {
+    // The escapes are not UTF-8, so each percent sign is literal.
+    return segment;
+  }
+}
+
+/** Escapes every reserved character, so that neither platform's HTTP client rewrites the path. */
+function buildDirectoryPath(segments: string[]): string {
+  return ['', ...segments.filter(Boolean).map(encodeURIComponent), ''].join('/');
+}
+
+function getDirectoryPath(url: URL): string {
+  const segments = url.pathname.split('/').map(decodePathSegment);
+  if (segments.at(-1) === PLACES_FILE_NAME) segments.pop();
+  return buildDirectoryPath(segments);
+}
+
+/**
+ * Returns the directory URL with a scheme and a trailing slash, and without credentials, query or
+ * fragment. Returns null if `text` is not an HTTP URL.
+ */
+export function normalizeServerUrl(text: string): string | null {
+  const url = parseTypedUrl(text);
+  return url && url.origin + getDirectoryPath(url);
+}
+
+/** Returns the WebDAV URL for the address of a Nextcloud web page, or null for any other `text`. */
+export function suggestNextcloudUrl(text: string, username: string): string | null {
+  const url = parseTypedUrl(text);
+  if (!url) return null;
+  const path = getDirectoryPath(url);
+  const pageIndex = path.search(NEXTCLOUD_PAGE);
+  if (pageIndex === -1 || path.includes('/remote.php/')) return null;
+
+  // dav/files needs the user id, which an email login does not reveal. webdav needs none.
+  const userId = username.includes('@') ? '' : username.trim();
+  const endpoint = userId ? ['dav', 'files', userId] : ['webdav'];
+  const directory = url.searchParams.get('dir')?.replace(/^\/+/, '') || NEXTCLOUD_DEFAULT_DIRECTORY;
+  const webDavPath = buildDirectoryPath(['remote.php', ...endpoint, ...directory.split('/')]);
+  return url.origin + path.slice(0, pageIndex) + webDavPath;
+}
+
+export function hasSameOrigin(leftUrl: string | null, rightUrl: string | null): boolean {
+  if (leftUrl === null || rightUrl === null) return false;
+  return new URL(leftUrl).origin === new URL(rightUrl).origin;
+}

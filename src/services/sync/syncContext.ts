@@ -1,0 +1,19 @@
+import type { WebDavClient } from '../../api/webdav';
+import type { SyncRepository } from '../../database/syncRepository';
+import type { SyncProgress } from '../../domain/sync/syncStatus';
+import type { Clock, GenerateId } from '../../types/system';
+import type { PhotoFiles } from '../photoFiles';
+
+/** What the steps of one sync work with. */
+export interface SyncContext {
+  client: WebDavClient;
+  syncRepository: SyncRepository;
+  photoFiles: PhotoFiles;
+  clock: Clock;
+  generateId: GenerateId;
+  reportProgress(progress: SyncProgress): void;
+}
+
+export function waitForDelay(clock: Clock, delayMs: number): Promise<void> {
+  return new Promise((resolve) => clock.startTimer(resolve, delayMs));
+}
