@@ -19,6 +19,7 @@ class NodeXmlHttpRequest {
   timeout = 0;
   withCredentials = true;
   responseType = '';
+  isAborted = false;
   status = 0;
   responseURL: string | undefined;
   onloadend = null;
@@ -64,6 +65,7 @@ class NodeXmlHttpRequest {
   }
 
   abort() {
+    this.isAborted = true;
     this.nodeRequest?.destroy();
   }
 

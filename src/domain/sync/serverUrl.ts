@@ -3,6 +3,8 @@ import ipaddr from 'ipaddr.js';
 import { PLACES_FILE_NAME } from './placesFile';
 
 const SCHEME = /^([a-z][a-z\d+.-]*):\/\//i;
+// The URL class would take a path segment or a mistyped scheme for the host.
+const MISSING_HOST = /^(\/|https?[:/])/i;
 
 /** File managers copy WebDAV addresses with the dav and webdav schemes. */
 const HTTP_SCHEMES = new Map([
@@ -16,6 +18,8 @@ const HTTP_SCHEMES = new Map([
 
 // Mesh VPNs assign addresses from the carrier-grade NAT range.
 const PRIVATE_IP_RANGES = ['private', 'uniqueLocal', 'linkLocal', 'carrierGradeNat'];
+// A single label, or a suffix that public DNS does not resolve.
+const PRIVATE_HOSTNAME = /^[^.]+$|\.(local|lan|internal|home\.arpa)$/;
 
 /** Matches the path of a Nextcloud web page from the end of its installation directory. */
 const NEXTCLOUD_PAGE = /\/(index\.php|apps\/(files|dashboard)|settings\/user)\/|\/login\/$/;
@@ -34,7 +38,7 @@ function getHostScope(hostname: string): HostScope {
     return PRIVATE_IP_RANGES.includes(range) ? 'private' : 'public';
   }
   if (hostname === 'localhost') return 'loopback';
-  return hostname.endsWith('.local') || !hostname.includes('.') ? 'private' : 'public';
+  return PRIVATE_HOSTNAME.test(hostname) ? 'private' : 'public';
 }
 
 export function getTransportSecurity(serverUrl: string): TransportSecurity {
@@ -47,9 +51,10 @@ export function getTransportSecurity(serverUrl: string): TransportSecurity {
 function parseTypedUrl(text: string): URL | null {
   const trimmedText = text.trim();
   const scheme = HTTP_SCHEMES.get(SCHEME.exec(trimmedText)?.[1]?.toLowerCase() ?? 'https');
-  if (!scheme || trimmedText.startsWith('/')) return null;
+  const address = trimmedText.replace(SCHEME, '');
+  if (!scheme || MISSING_HOST.test(address)) return null;
   try {
-    return new URL(`${scheme}://${trimmedText.replace(SCHEME, '')}`);
+    return new URL(`${scheme}://${address}`);
   } catch {
     return null;
   }

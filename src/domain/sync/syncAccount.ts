@@ -13,7 +13,7 @@ export interface SyncAccount {
 const urlSchema = z
   .string()
   .trim()
-  .min(1, 'Enter your server’s WebDAV address.')
+  .min(1, { message: 'Enter your server’s WebDAV address.', abort: true })
   .transform(normalizeServerUrl)
   .pipe(z.string('Enter an address like https://cloud.example.org/dav/places.'))
   .refine(

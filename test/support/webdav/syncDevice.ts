@@ -1,7 +1,9 @@
 import '../xmlHttpRequest';
 
 import { createHash, randomBytes } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
+import { createFakeClock } from '../../../dev/fakes/fakeClock';
 import { createFakeSecretStorage } from '../../../dev/fakes/fakeSecretStorage';
 import { SYNC_LOGIN } from '../../../dev/syncLogin';
 import { upsertPhotos } from '../../../src/database/photoQueries';
@@ -13,9 +15,29 @@ import { createSyncStore } from '../../../src/stores/syncStore';
 import { createPhoto } from '../factories';
 import { createPhotoContext } from '../photoContext';
 
-/** One installation of the app without a UI. Automatic syncs begin at `syncService.start()`. */
+// Longer than any delay inside a sync, and shorter than any delay between two syncs.
+const MAX_SKIPPED_DELAY_MS = 3000;
+
+/** A fake clock on which the delays inside a sync pass at once. */
+function createSyncClock() {
+  const clock = createFakeClock();
+  return {
+    ...clock,
+    startTimer: jest.fn((callback, delayMs) => {
+      if (delayMs > MAX_SKIPPED_DELAY_MS) return clock.startTimer(callback, delayMs);
+      void Promise.resolve().then(callback);
+      return () => undefined;
+    }),
+  };
+}
+
+/** One installation of the app without a UI. Automatic syncs begin at `launchApp`. */
 export function createSyncDevice(overrides = {}) {
-  const context = createPhotoContext({ secretStorage: createFakeSecretStorage(), ...overrides });
+  const context = createPhotoContext({
+    clock: createSyncClock(),
+    secretStorage: createFakeSecretStorage(),
+    ...overrides,
+  });
   const { database, placeRepository, placeService, photoFiles } = context;
   const syncService = createSyncService(context);
 
@@ -30,6 +52,21 @@ export function createSyncDevice(overrides = {}) {
     return placeService.addPlace({ ...DEFAULT_PLACE_FIELDS, name, photoId });
   }
 
+  /** Runs `trigger`, and resolves when the next sync has ended or was skipped. */
+  async function waitForSync(trigger: () => unknown) {
+    const syncEnd = new Promise<void>((resolve) => {
+      const unsubscribe = syncService.subscribe(({ progress }) => {
+        if (progress !== null) return;
+        unsubscribe();
+        resolve();
+      });
+    });
+    await trigger();
+    await syncEnd;
+    // Lets the scheduler start its follow-up timer.
+    await setImmediate();
+  }
+
   function readPhotoHash(photoId: string) {
     return photoFiles.readPhoto(photoId).then(
       (bytes) => createHash('sha1').update(bytes).digest('hex'),
@@ -42,6 +79,8 @@ export function createSyncDevice(overrides = {}) {
     syncService,
     syncStore: createSyncStore({ syncService }),
     syncNow: syncService.syncNow,
+    waitForSync,
+    launchApp: () => waitForSync(syncService.start),
     addPhoto,
     addPlace,
     addPlaceWithPhoto: async (name: string, byteCount?: number) =>
