@@ -66,6 +66,11 @@ export function getDefaultSelection(plan: RestorePlan): RestoreSelection {
   };
 }
 
+export function countChangedPlaces(plan: RestorePlan, selection: RestoreSelection): number {
+  const selectedCount = selection.recoveredIds.size + selection.removedIds.size;
+  return plan.newPlaces.length + plan.updatedPlaces.length + selectedCount;
+}
+
 export function getRecordsToWrite(plan: RestorePlan, selection: RestoreSelection): PlaceRecord[] {
   const removableIds = new Set(plan.removablePlaces.map((place) => place.id));
   return [

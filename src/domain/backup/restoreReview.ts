@@ -12,10 +12,26 @@ export interface RestoreReview {
   storedPhotoIds: ReadonlySet<string>;
 }
 
-interface RequiredPhotos {
+export interface RequiredPhotos {
   availablePhotos: Photo[];
   /** The number of required photos whose file is not in the backup. */
   unavailableCount: number;
+}
+
+interface BackupSummary {
+  placeCount: number;
+  photoCount: number;
+  /** Undefined for a backup without records. */
+  lastUpdatedAt: string | undefined;
+}
+
+export function summarizeBackup({ records, photos, hasPhotoFile }: Backup): BackupSummary {
+  const timestamps = records.map((record) => record.updatedAt);
+  return {
+    placeCount: records.filter(isPlace).length,
+    photoCount: photos.filter(hasPhotoFile).length,
+    lastUpdatedAt: timestamps.sort().at(-1),
+  };
 }
 
 /** Returns the backup's photos that a place references once `records` replace `localRecords`. */

@@ -1,0 +1,46 @@
+import { useEffect, type ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { PhotoProgress } from '../../components/PhotoProgress';
+import { Screen } from '../../components/Screen';
+import { ScreenContent } from '../../components/ScreenContent';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Spinner } from '../../components/Spinner';
+import { StatusView } from '../../components/StatusView';
+import { useAppStore } from '../../hooks/useAppStore';
+import { BackupReview } from './BackupReview';
+import { RestoreComplete } from './RestoreComplete';
+import { UnreadableBackup } from './UnreadableBackup';
+
+function CurrentStep(): ReactNode {
+  const step = useAppStore('restore', (state) => state.step);
+  const cancelRestore = useAppStore('restore', (state) => state.cancelRestore);
+  if (step?.name === 'review') return <BackupReview step={step} />;
+  return (
+    <ScreenContent>
+      {step?.name === 'opening' && (
+        <StatusView illustration={<Spinner size="large" />} title="Reading your backup…" />
+      )}
+      {step?.name === 'unreadable' && <UnreadableBackup error={step.error} />}
+      {step?.name === 'restoring' && (
+        <>
+          <PhotoProgress title="Restoring your backup…" progress={step.progress} />
+          <Button label="Cancel" variant="outlined" onPress={cancelRestore} />
+        </>
+      )}
+      {step?.name === 'restored' && <RestoreComplete result={step.result} />}
+    </ScreenContent>
+  );
+}
+
+export function RestoreReviewScreen(): ReactNode {
+  const closeBackup = useAppStore('restore', (state) => state.closeBackup);
+  useEffect(() => () => closeBackup(), [closeBackup]);
+
+  return (
+    <Screen>
+      <ScreenHeader title="Restore a backup" />
+      <CurrentStep />
+    </Screen>
+  );
+}
