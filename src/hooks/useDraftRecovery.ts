@@ -18,6 +18,7 @@ export function useDraftRecovery(): void {
       navigation.navigate('PlaceForm', {
         placeId: draft.placeId ?? undefined,
         initialFields: draft.changes,
+        isDraft: Object.keys(draft.changes).length > 0,
       });
       if (photoError) showErrorToast('Couldn’t add the photo', describeError(photoError));
     }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { PlaceDraft } from '../domain/placeDraft';
 import type { PhotoSource } from '../types/photos';
@@ -21,17 +21,25 @@ export function usePhotoPicker(
   const { photoService } = useServices();
   const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState<unknown>(null);
+  // A ref, because the second tap of a double tap arrives before the next render.
+  const activePick = useRef<Promise<void> | null>(null);
 
   async function pickAndAttachPhoto(source: PhotoSource): Promise<void> {
     const photoId = await photoService.pickPhoto(source, getDraft());
     if (photoId !== null) await attachPhoto(photoId);
   }
 
-  async function pickPhoto(source: PhotoSource): Promise<void> {
+  async function runPick(source: PhotoSource): Promise<void> {
     setError(null);
     setIsBusy(true);
     await pickAndAttachPhoto(source).catch(setError);
     setIsBusy(false);
+    activePick.current = null;
+  }
+
+  function pickPhoto(source: PhotoSource): Promise<void> {
+    activePick.current = activePick.current ?? runPick(source);
+    return activePick.current;
   }
 
   return { isBusy, error, clearError: () => setError(null), pickPhoto };

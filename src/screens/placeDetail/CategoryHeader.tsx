@@ -3,26 +3,36 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../../components/Icon';
-import { CATEGORY_ICONS, type Category } from '../../constants/categories';
-import { RADIUS, SIZES } from '../../constants/layout';
+import { CATEGORY_ICONS } from '../../constants/categories';
+import { RADIUS, SCREEN_MARGIN, SIZES, SPACING } from '../../constants/layout';
+import type { Place } from '../../domain/place';
 import { getTintColor } from '../../domain/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { AddPhotoButton } from './AddPhotoButton';
+import { TOOLBAR_HEIGHT } from './DetailToolbar';
 
 interface CategoryHeaderProps {
-  category: Category;
-  height: number;
+  place: Place;
+  minHeight: number;
 }
 
-export function CategoryHeader({ category, height }: CategoryHeaderProps): ReactNode {
+export function CategoryHeader({ place, minHeight }: CategoryHeaderProps): ReactNode {
+  const { id, category } = place;
   const backgroundColor = getTintColor(useTheme(), category);
-  const paddingTop = useSafeAreaInsets().top;
+  const paddingTop = useSafeAreaInsets().top + TOOLBAR_HEIGHT - SPACING.sm;
   return (
-    <View style={[styles.header, { height, paddingTop, backgroundColor }]}>
+    <View style={[styles.header, { minHeight, paddingTop, backgroundColor }]}>
       <Icon name={CATEGORY_ICONS[category]} size={SIZES.thumbnail} color={category} isFixedSize />
+      <AddPhotoButton placeId={id} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', justifyContent: 'center', paddingBottom: RADIUS.sheet },
+  header: {
+    alignItems: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: RADIUS.sheet + SPACING.xl,
+  },
 });

@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,19 +17,23 @@ export const TOOLBAR_HEIGHT = SIZES.touchTarget + 2 * SPACING.sm;
 
 interface DetailToolbarProps {
   place: Place;
+  hasPhoto: boolean;
   /** True once the content has scrolled beneath the toolbar. */
   isOpaque: boolean;
 }
 
-export function DetailToolbar({ place, isOpaque }: DetailToolbarProps): ReactNode {
+export function DetailToolbar({ place, hasPhoto, isOpaque }: DetailToolbarProps): ReactNode {
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top;
   const navigation = useAppNavigation();
   const { textSharing } = useServices();
-  const variant = isOpaque ? 'plain' : 'surface';
+  const isFocused = useIsFocused();
+  const headerVariant = hasPhoto ? 'scrim' : 'surface';
+  const variant = isOpaque ? 'plain' : headerVariant;
 
   return (
     <View style={[styles.toolbar, { paddingTop }, isOpaque && styles.opaque]}>
+      {isFocused && variant === 'scrim' && <StatusBar style="light" />}
       <View style={styles.buttons}>
         <IconButton
           icon="chevron-back"

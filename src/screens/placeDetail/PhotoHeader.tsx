@@ -1,63 +1,30 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { CATEGORY_ICONS } from '../../constants/categories';
-import { RADIUS, SIZES, SPACING } from '../../constants/layout';
-import type { Place } from '../../domain/place';
-import { getTintColor } from '../../domain/theme';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { usePhotoImage } from '../../hooks/usePhotoImage';
-import { useTheme } from '../../hooks/useTheme';
-import { AddPhotoButton } from './AddPhotoButton';
+import { createStylesHook } from '../../hooks/useTheme';
 
-const PHOTO_TO_WINDOW_HEIGHT_RATIO = 0.38;
+const TOP_SHADE = { inset: true, offsetX: 0, offsetY: 80, blurRadius: 60, spreadDistance: -60 };
 
-/** Extends beneath the status bar, and `RADIUS.sheet` beneath the content that follows it. */
-export function PhotoHeader({ place }: { place: Place }): ReactNode {
-  const { photoId, name, category } = place;
-  const navigation = useAppNavigation();
-  const insets = useSafeAreaInsets();
-  const windowFrame = useSafeAreaFrame();
-  const backgroundColor = getTintColor(useTheme(), category);
-  const { isMissing, imageProps } = usePhotoImage(photoId, 'full');
+interface PhotoHeaderProps {
+  imageProps: ImageProps;
+  minHeight: number;
+  onPress: () => void;
+}
 
-  if (photoId === null || isMissing) {
-    return (
-      <View style={[styles.categoryHeader, { backgroundColor, paddingTop: insets.top }]}>
-        <View style={styles.categoryIcon}>
-          <Icon
-            name={CATEGORY_ICONS[category]}
-            size={SIZES.thumbnail}
-            color={category}
-            isFixedSize
-          />
-        </View>
-        <AddPhotoButton placeId={place.id} />
-      </View>
-    );
-  }
+export function PhotoHeader({ imageProps, minHeight, onPress }: PhotoHeaderProps): ReactNode {
+  const styles = useStyles();
   return (
-    <Touchable
-      aria-label="View photo"
-      style={{ backgroundColor, minHeight: windowFrame.height * PHOTO_TO_WINDOW_HEIGHT_RATIO }}
-      onPress={() => navigation.navigate('PhotoViewer', { photoId, title: name })}
-    >
+    <Touchable aria-label="View photo" style={[styles.header, { minHeight }]} onPress={onPress}>
       <Image {...imageProps} alt="" style={StyleSheet.absoluteFill} />
+      <View style={[StyleSheet.absoluteFill, styles.shade]} />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  categoryHeader: {
-    alignItems: 'center',
-    gap: SPACING.lg,
-    paddingHorizontal: SPACING.xl,
-    paddingBottom: RADIUS.sheet + SPACING.xl,
-  },
-  // Clears the screen's back, share and edit buttons.
-  categoryIcon: { marginTop: SIZES.control },
-});
+const useStyles = createStylesHook(({ colors }) => ({
+  header: { backgroundColor: colors.fieldFill },
+  // Keeps the light status bar readable over a bright sky.
+  shade: { boxShadow: [{ ...TOP_SHADE, color: colors.scrim }] },
+}));

@@ -1,11 +1,13 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
-import type { PlaceFields } from '../../domain/place';
+import { DEFAULT_PLACE_FIELDS, type Place } from '../../domain/place';
 import type { PlaceDraft } from '../../domain/placeDraft';
+import { getChangedFields } from '../../domain/placeForm';
 import { usePhotoPicker, type PhotoPickerState } from '../../hooks/usePhotoPicker';
 import { useServices } from '../../hooks/useServices';
 import type { PhotoSource } from '../../types/photos';
+import { setFormValues, type PlaceFormApi } from './formValues';
 
 export interface FormPhoto extends PhotoPickerState {
   photoId: string | null;
@@ -13,18 +15,20 @@ export interface FormPhoto extends PhotoPickerState {
 }
 
 /** Edits the form's `photoId`. When the form closes, the photos that it did not save are deleted. */
-export function useFormPhoto(
-  form: UseFormReturn<PlaceFields>,
-  getDraft: () => PlaceDraft,
-): FormPhoto {
+export function useFormPhoto(form: PlaceFormApi, savedPlace: Place | null): FormPhoto {
   const { photoService } = useServices();
   const photoId = useWatch({ control: form.control, name: 'photoId' });
   const usedPhotoIds = useRef([photoId]);
   const lastPick = useRef(Promise.resolve());
 
+  function getDraft(): PlaceDraft {
+    const changes = getChangedFields(savedPlace ?? DEFAULT_PLACE_FIELDS, form.getValues());
+    return { placeId: savedPlace?.id ?? null, changes };
+  }
+
   function setPhotoId(newPhotoId: string | null): void {
     usedPhotoIds.current.push(newPhotoId);
-    form.setValue('photoId', newPhotoId, { shouldDirty: true });
+    setFormValues(form, { photoId: newPhotoId });
   }
 
   const picker = usePhotoPicker(getDraft, setPhotoId);
