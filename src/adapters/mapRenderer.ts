@@ -1,0 +1,36 @@
+import { NetworkManager } from '@maplibre/maplibre-react-native';
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
+
+import { MAP_GLYPHS_ASSET, MAP_TILES_ASSET } from '../constants/mapAssets';
+import { installGlyphs } from '../services/glyphInstaller';
+import type { MapRenderer } from '../types/map';
+import { fileStorage } from './fileStorage';
+import { NativeMapView } from './NativeMapView';
+
+/**
+ * No network is involved in a release build. iOS returns the file in the app bundle. Android copies
+ * it from the APK to the cache under its hash, and replaces a copy whose content does not match.
+ */
+async function getAssetFile(asset: Asset): Promise<File> {
+  // Android can clear the cache while the app runs.
+  if (asset.localUri && !new File(asset.localUri).exists) asset.downloaded = false;
+  const { localUri } = await asset.downloadAsync();
+  if (!localUri) throw new Error(`Asset has no localUri: name=${asset.name}`);
+  return new File(localUri);
+}
+
+export const mapRenderer: MapRenderer = {
+  MapView: NativeMapView,
+
+  async installBasemap() {
+    NetworkManager.setConnected(false);
+    const tileFile = await getAssetFile(Asset.fromModule(MAP_TILES_ASSET));
+    const glyphAsset = Asset.fromModule(MAP_GLYPHS_ASSET);
+    const glyphsUrl = await installGlyphs(fileStorage, {
+      hash: String(glyphAsset.hash),
+      readBytes: async () => (await getAssetFile(glyphAsset)).bytes(),
+    });
+    return { tilesUrl: tileFile.uri.replace(/^file:\/+/, 'mbtiles:///'), glyphsUrl };
+  },
+};

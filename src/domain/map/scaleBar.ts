@@ -1,0 +1,33 @@
+import { formatInteger, METRES_PER_FOOT, METRES_PER_MILE, type UnitSystem } from '../format';
+import type { MapCamera } from './camera';
+import { getMetresPerPoint } from './mercator';
+
+const MAX_WIDTH = 88;
+const ROUND_MULTIPLIERS = [5, 2];
+
+const UNITS = {
+  metric: { small: { symbol: 'm', lengthM: 1 }, large: { symbol: 'km', lengthM: 1000 } },
+  imperial: {
+    small: { symbol: 'ft', lengthM: METRES_PER_FOOT },
+    large: { symbol: 'mi', lengthM: METRES_PER_MILE },
+  },
+};
+
+/** Returns the longest round distance that fits the bar, and its width in points. */
+export function getScaleBar(
+  { center, zoom }: MapCamera,
+  unitSystem: UnitSystem,
+): { label: string; width: number } {
+  const maxDistanceM = MAX_WIDTH * getMetresPerPoint(center.lat, zoom);
+  const { small, large } = UNITS[unitSystem];
+  const unit = maxDistanceM >= large.lengthM ? large : small;
+  const maxDistance = maxDistanceM / unit.lengthM;
+  const magnitude = 10 ** Math.floor(Math.log10(maxDistance));
+  const distance =
+    magnitude *
+    (ROUND_MULTIPLIERS.find((multiplier) => multiplier * magnitude <= maxDistance) ?? 1);
+  return {
+    label: `${formatInteger(distance)} ${unit.symbol}`,
+    width: Math.round((MAX_WIDTH * distance) / maxDistance),
+  };
+}

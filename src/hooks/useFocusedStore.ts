@@ -1,0 +1,28 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, useSyncExternalStore } from 'react';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { StoreStates } from '../stores/createStores';
+import { useStores } from './useAppStore';
+
+function skipSubscription(): () => void {
+  return () => undefined;
+}
+
+/** Returns `value` as it was when the screen was last focused. */
+export function useFocusedValue<Value>(value: Value): Value {
+  const isFocused = useIsFocused();
+  const [focusedValue, setFocusedValue] = useState(value);
+  if (isFocused && focusedValue !== value) setFocusedValue(value);
+  return focusedValue;
+}
+
+/** Like `useAppStore`, but a change causes no render until the screen is focused again. */
+export function useFocusedStore<Name extends keyof StoreStates, Slice>(
+  name: Name,
+  selector: (state: StoreStates[Name]) => Slice,
+): Slice {
+  const store: StoreApi<StoreStates[Name]> = useStores()[name];
+  const subscribe = useIsFocused() ? store.subscribe : skipSubscription;
+  return useFocusedValue(useSyncExternalStore(subscribe, () => selector(store.getState())));
+}

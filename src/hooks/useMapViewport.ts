@@ -1,0 +1,26 @@
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { MapViewport } from '../domain/map/camera';
+import { useTheme } from './useTheme';
+
+// Sizes at 100% text. The margins include room for a pin.
+const NAVIGATION_BAR_HEIGHT = 56;
+const MARGINS = { top: 150, right: 96, bottom: 140, left: 40 };
+
+/** Estimates a full-screen map's viewport, because its first camera is needed before layout. */
+export function useMapViewport(): MapViewport {
+  const { width, height } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  // Text makes up about a third of the height of a control.
+  const controlScale = (2 + useTheme().textScale) / 3;
+
+  return {
+    width,
+    height: height - insets.bottom - NAVIGATION_BAR_HEIGHT * controlScale,
+    padding: {
+      ...MARGINS,
+      top: insets.top + MARGINS.top * controlScale,
+      bottom: MARGINS.bottom * controlScale,
+    },
+  };
+}
