@@ -22,6 +22,7 @@ import { photoPicker } from './src/adapters/photoPicker';
 import { retryTask } from './src/adapters/retryTask';
 import { SafeAreaProvider } from './src/adapters/safeArea';
 import { screenCapture } from './src/adapters/screenCapture';
+import { secretStorage } from './src/adapters/secretStorage';
 import { sharing } from './src/adapters/sharing';
 import { systemFontScale } from './src/adapters/systemFontScale';
 import { createSystemUi } from './src/adapters/systemUi';
@@ -60,6 +61,7 @@ const dependencies: AppDependencies = {
   retryTask,
   SafeAreaProvider,
   screenCapture,
+  secretStorage,
   sharing,
   systemFontScale,
   systemUi: createSystemUi(),

@@ -9,6 +9,7 @@ import type { AppDependencies } from '../src/types/appDependencies';
 import { browserDocumentPicker } from './browser/browserDocumentPicker';
 import { createBrowserFileStorage } from './browser/browserFileStorage';
 import { createBrowserPhotoPicker } from './browser/browserPhotoPicker';
+import { browserSecretStorage } from './browser/browserSecretStorage';
 import { createBrowserSharing } from './browser/browserSharing';
 import { browserLinking, browserTextSharing } from './browser/browserSystem';
 import { createFakes, type Fakes } from './fakes/createFakes';
@@ -45,6 +46,7 @@ export async function createPreview(): Promise<Preview> {
     imageManipulator,
     linking: browserLinking,
     openConnection,
+    secretStorage: browserSecretStorage,
     sharing: createBrowserSharing(fakes.clock),
     textSharing: browserTextSharing,
   };

@@ -4,6 +4,7 @@ import { seedPlaces } from '../data/seedPlaces';
 import type { Preview } from '../preview';
 import { PanelButtons, PanelCheckbox, PanelSection, PanelSelect } from './controls';
 import { GeocoderControls } from './GeocoderControls';
+import { PhotoControls } from './PhotoControls';
 
 export function DevPanel({ preview }: { preview: Preview }): ReactNode {
   const { fakes, services } = preview;
@@ -36,6 +37,7 @@ export function DevPanel({ preview }: { preview: Preview }): ReactNode {
         />
       </PanelSection>
       <GeocoderControls preview={preview} />
+      <PhotoControls preview={preview} />
     </aside>
   );
 }

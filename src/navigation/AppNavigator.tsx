@@ -13,6 +13,7 @@ import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
 import { PlaceDetailScreen } from '../screens/placeDetail/PlaceDetailScreen';
 import { PlaceFormScreen } from '../screens/placeForm/PlaceFormScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
+import { RestoreReviewScreen } from '../screens/restoreReview/RestoreReviewScreen';
 import type { StackParams } from '../types/routes';
 import { navigationRef } from './navigationRef';
 import { TabNavigator } from './TabNavigator';
@@ -41,6 +42,7 @@ export function AppNavigator(): ReactNode {
           component={PhotoViewerScreen}
           options={{ animation: 'fade', gestureEnabled: false }}
         />
+        <Stack.Screen name="RestoreReview" component={RestoreReviewScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>

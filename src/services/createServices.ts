@@ -7,11 +7,13 @@ import { createLockService, type LockService } from './lockService';
 import { createPhotoService, type PhotoService } from './photos/photoService';
 import { createPositionService, type PositionService } from './positionService';
 import { createReminderService, type ReminderService } from './reminders/reminderService';
+import { createSyncService, type SyncService } from './sync/syncService';
 
 export interface Services extends AppDependencies, CoreServices {
   exportService: ExportService;
   restoreService: RestoreService;
   importService: ImportService;
+  syncService: SyncService;
   lockService: LockService;
   photoService: PhotoService;
   positionService: PositionService;
@@ -30,6 +32,7 @@ export function createServices(dependencies: AppDependencies): Services {
     exportService: createExportService(baseServices),
     restoreService: createRestoreService(baseServices),
     importService: createImportService(baseServices),
+    syncService: createSyncService(baseServices),
     lockService: createLockService(baseServices),
     photoService: createPhotoService(baseServices),
     reminderService: createReminderService(baseServices),
@@ -39,6 +42,7 @@ export function createServices(dependencies: AppDependencies): Services {
 /** Starts the services' background work. Call it once, after the stores have loaded. */
 export function startServices(services: Services): void {
   void services.exportService.start();
+  void services.syncService.start();
   void services.photoService.start();
   void services.reminderService.start();
 }

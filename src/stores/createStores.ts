@@ -11,11 +11,13 @@ import { createReminderStore, type ReminderState } from './reminderStore';
 import { createRestoreStore, type RestoreState } from './restoreStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
 import { createStartupStore, type StartupState } from './startupStore';
+import { createSyncStore, type SyncState } from './syncStore';
 
 export interface StoreStates {
   filter: FilterState;
   restore: RestoreState;
   import: ImportState;
+  sync: SyncState;
   lock: LockState;
   overlay: OverlayState;
   places: PlacesState;
@@ -47,6 +49,7 @@ export function createStores(services: Services): Stores {
     filter: createFilterStore(),
     restore: createRestoreStore(services),
     import: createImportStore(services),
+    sync: createSyncStore(services),
     lock: createLockStore(services),
     overlay: createOverlayStore(),
     places,

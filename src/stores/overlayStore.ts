@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createEmitter } from '../domain/emitter';
+
 export interface ConfirmationRequest {
   title: string;
   message: string;
@@ -17,19 +19,29 @@ export interface OverlayState {
   overlayCount: number;
   confirmation: PendingConfirmation | null;
   /** Counts an overlay until the returned function is called. */
-  registerOverlay(): () => void;
+  registerOverlay(onClose?: () => void): () => void;
+  /** Closes every open dialog and sheet, as its own Close button would. */
+  closeOverlays(): void;
   /** Shows a dialog and resolves to whether the user confirmed. */
   requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
 }
 
 export function createOverlayStore(): StoreApi<OverlayState> {
+  const closeRequests = createEmitter();
+
   return createStore((set, get) => ({
     overlayCount: 0,
     confirmation: null,
 
-    registerOverlay() {
+    closeOverlays: closeRequests.emit,
+
+    registerOverlay(onClose) {
+      const unsubscribe = closeRequests.subscribe(() => onClose?.());
       set({ overlayCount: get().overlayCount + 1 });
-      return () => set({ overlayCount: get().overlayCount - 1 });
+      return () => {
+        unsubscribe();
+        set({ overlayCount: get().overlayCount - 1 });
+      };
     },
 
     requestConfirmation(request) {

@@ -9,6 +9,7 @@ import type { LocationProvider } from './location';
 import type { ImageManipulator, PhotoPicker } from './photos';
 import type { Geofencing, Notifications, RetryTask } from './reminders';
 import type { ScreenCapture } from './screenCapture';
+import type { SecretStorage } from './secretStorage';
 import type {
   AppInfo,
   AppState,
@@ -28,6 +29,7 @@ import type {
 export interface AppDependencies {
   openConnection: OpenConnection;
   fileStorage: FileStorage;
+  secretStorage: SecretStorage;
   documentPicker: DocumentPicker;
   sharing: Sharing;
 

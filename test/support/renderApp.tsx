@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { createFakes } from '../../dev/fakes/createFakes';
 import { createFakeDocumentPicker } from '../../dev/fakes/fakeDocumentPicker';
 import { createFakeFileStorage } from '../../dev/fakes/fakeFileStorage';
+import { createFakeSecretStorage } from '../../dev/fakes/fakeSecretStorage';
 import { createFakeSharing } from '../../dev/fakes/fakeSharing';
 import { App } from '../../src/App';
 import { createCoreServices } from '../../src/services/createCoreServices';
@@ -27,6 +28,7 @@ export function createTestDevice(overrides = {}) {
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     linking: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     openConnection: sqlite.openConnection,
+    secretStorage: createFakeSecretStorage(),
     sharing: createFakeSharing(fakes.clock),
     sqlite,
     textSharing: { copyText: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },

@@ -1,3 +1,5 @@
+import './xmlHttpRequest';
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

@@ -12,7 +12,9 @@ import { FormHeader } from './FormHeader';
 import { FormTabs } from './FormTabs';
 import { ManualTab } from './ManualTab';
 import { NoteField } from './NoteField';
+import { PhotoField } from './PhotoField';
 import { SearchTab } from './SearchTab';
+import { useFormPhoto } from './useFormPhoto';
 import { useFormSearch } from './useFormSearch';
 import { usePlaceForm } from './usePlaceForm';
 
@@ -32,6 +34,7 @@ export function PlaceFormScreen({ route }: StackScreenProps<'PlaceForm'>): React
 function PlaceForm({ savedPlace, params }: PlaceFormProps): ReactNode {
   const { form, submitForm } = usePlaceForm(savedPlace, params);
   const formSearch = useFormSearch(form, params);
+  const photo = useFormPhoto(form, savedPlace);
   const areFieldsVisible = formSearch.tab === 'manual' || formSearch.hasSelectedResult;
 
   return (
@@ -39,14 +42,19 @@ function PlaceForm({ savedPlace, params }: PlaceFormProps): ReactNode {
       <Screen>
         <FormHeader
           title={savedPlace ? 'Edit place' : 'Add place'}
-          canSave={areFieldsVisible}
+          canSave={areFieldsVisible && !photo.isBusy}
           onSave={() => submitForm(() => formSearch.setTab('manual'))}
         />
         <ScreenContent>
           <FormTabs formSearch={formSearch} />
           {areFieldsVisible && <DuplicateWarning ownId={savedPlace?.id} />}
           {formSearch.tab === 'search' ? <SearchTab formSearch={formSearch} /> : <ManualTab />}
-          {areFieldsVisible && <NoteField />}
+          {areFieldsVisible && (
+            <>
+              <NoteField />
+              <PhotoField photo={photo} />
+            </>
+          )}
         </ScreenContent>
       </Screen>
     </FormProvider>

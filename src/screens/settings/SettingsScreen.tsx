@@ -7,6 +7,7 @@ import { ScreenContent } from '../../components/ScreenContent';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { Section } from '../../components/Section';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { LockRow } from './LockRow';
 import { TextSizeControl } from './TextSizeControl';
 import { ThemeControl } from './ThemeControl';
 
@@ -21,6 +22,11 @@ export function SettingsScreen(): ReactNode {
             <ThemeControl />
             <TextSizeControl />
           </Card>
+        </Section>
+        <Section title="Reminders and privacy">
+          <RowGroup>
+            <LockRow />
+          </RowGroup>
         </Section>
         <Section title="Your places">
           <RowGroup>
