@@ -29,6 +29,15 @@ function findUrls(text: string): { value: string; href: string }[] {
     : [];
 }
 
+export function containsLink(text: string): boolean {
+  return findUrls(text).length > 0;
+}
+
+/** Returns the first link in `text` that belongs to a map app. */
+export function findMapUrl(text: string): string | null {
+  return findUrls(text).find(({ href }) => parseMapLink(href))?.href ?? null;
+}
+
 /** Reads a map link, coordinates, a name, or a shared message that combines them. */
 export function parseLocationText(text: string): LocationText {
   const urls = findUrls(text);

@@ -8,9 +8,8 @@ import { parseMapLink } from '../mapLink';
 import { DEFAULT_PLACE_FIELDS, normalizePlaceFields } from '../place';
 import { sanitizeLine } from '../text';
 import { inferCategory } from './categoryHints';
-import { parseGooglePlaceId } from './googlePlaceId';
+import { getTextIdentity, parseGooglePlaceId } from './externalIds';
 import { joinLines, truncateText } from './noteText';
-import { getTextIdentity } from './textIdentity';
 import type { ImportedPlace, SkippedEntry, SourceEntry } from './types';
 
 /** Accepts ISO 8601 only: "01/02/2024" is ambiguous. */

@@ -1,7 +1,7 @@
 import { NOTE_MAX_LENGTH } from '../../constants/limits';
 import { formatCoordinates } from '../format';
 import { hasCoordinates } from '../geo';
-import { getTextIdentity } from './textIdentity';
+import { getTextIdentity } from './externalIds';
 import type { ImportedPlace, ParsedImport, SkippedEntry } from './types';
 
 function getIdentityKey(place: ImportedPlace): string {

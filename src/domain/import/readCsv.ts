@@ -9,7 +9,7 @@ import { inferCategory } from './categoryHints';
 import { findCsvHeader, type CsvField, type CsvHeader } from './csvHeader';
 import { parseBoolean } from './featureProperties';
 import { getBaseName } from './fileNames';
-import { parseGooglePlaceId } from './googlePlaceId';
+import { parseGooglePlaceId } from './externalIds';
 import { checkPlaceCount, ImportError } from './importError';
 import { formatTags, joinLines } from './noteText';
 import type { FileEntry } from './types';

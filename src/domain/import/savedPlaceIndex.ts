@@ -1,7 +1,7 @@
 import { getNameKey, isDuplicate } from '../duplicates';
 import { hasCoordinates, type Coordinates } from '../geo';
 import type { Place, PlaceFields } from '../place';
-import { getTextIdentity } from './textIdentity';
+import { getTextIdentity } from './externalIds';
 
 // About 110 m. It must exceed DUPLICATE_DISTANCE_M, so that a duplicate is in an adjacent cell.
 const CELL_SIZE_DEGREES = 0.001;

@@ -1,10 +1,20 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/layout';
 import { parseCoordinatePair } from '../../domain/coordinateText';
 import { formatCoordinates } from '../../domain/format';
+import { containsLink } from '../../domain/locationText';
+import {
+  getPastedFields,
+  isPaste,
+  readPastedLocation,
+  type PastedLocation,
+} from '../../domain/pastedLocation';
 import { setFormValues, usePlaceFormContext } from './formValues';
 import { InputRow } from './InputRow';
+import { PasteNotice } from './PasteNotice';
 
 export function CoordinatesField(): ReactNode {
   const form = usePlaceFormContext();
@@ -14,23 +24,43 @@ export function CoordinatesField(): ReactNode {
     fieldState,
   } = useController({ control: form.control, name: 'coordinatesText' });
   const formattedText = lat === null || lng === null ? '' : formatCoordinates({ lat, lng });
+  const text = typedText ?? formattedText;
+  const [linkWithoutPin, setLinkWithoutPin] = useState<PastedLocation | null>(null);
 
   function handleChangeText(coordinatesText: string): void {
-    const coordinates = parseCoordinatePair(coordinatesText) ?? { lat: null, lng: null };
-    setFormValues(form, { ...coordinates, coordinatesText });
+    const isPastedLink = isPaste(text, coordinatesText) && containsLink(coordinatesText);
+    const link = isPastedLink ? readPastedLocation(coordinatesText) : null;
+    setLinkWithoutPin(link?.kind === 'located' ? null : link);
+    if (link) {
+      setFormValues(form, getPastedFields(link, form.getValues()));
+    } else {
+      const coordinates = parseCoordinatePair(coordinatesText) ?? { lat: null, lng: null };
+      setFormValues(form, { ...coordinates, coordinatesText });
+    }
   }
 
   return (
-    <InputRow
-      ref={ref}
-      icon="pin-outline"
-      label="Coordinates"
-      autoCapitalize="none"
-      autoCorrect={false}
-      keyboardType="numbers-and-punctuation"
-      value={typedText ?? formattedText}
-      error={fieldState.error?.message}
-      onChangeText={handleChangeText}
-    />
+    <>
+      <InputRow
+        ref={ref}
+        icon="pin-outline"
+        label="Coordinates"
+        autoCapitalize="none"
+        autoCorrect={false}
+        keyboardType="numbers-and-punctuation"
+        value={text}
+        error={fieldState.error?.message}
+        onChangeText={handleChangeText}
+      />
+      {linkWithoutPin && (
+        <View style={styles.notice}>
+          <PasteNotice location={linkWithoutPin} />
+        </View>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+});

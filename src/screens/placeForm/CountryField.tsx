@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { formatCountry, getCountry } from '../../domain/country';
 import type { PlaceFormValues } from '../../domain/placeForm';
 import { CountryPicker } from './CountryPicker';
+import { CountrySuggestion } from './CountrySuggestion';
 
 export function CountryField(): ReactNode {
   const {
@@ -27,6 +28,7 @@ export function CountryField(): ReactNode {
         aria-label={`Country: ${country?.name ?? 'not set'}`}
         onPress={() => setIsPickerOpen(true)}
       />
+      <CountrySuggestion />
       {isPickerOpen && (
         <CountryPicker
           selectedCode={value}

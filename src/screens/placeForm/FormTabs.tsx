@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { PasteNotice } from './PasteNotice';
 import type { FormSearch, FormTab } from './useFormSearch';
 
 const TABS: { value: FormTab; label: string }[] = [
@@ -10,7 +11,7 @@ const TABS: { value: FormTab; label: string }[] = [
 ];
 
 export function FormTabs({ formSearch }: { formSearch: FormSearch }): ReactNode {
-  const { tab, setTab, isSearchUnavailable } = formSearch;
+  const { tab, setTab, isSearchUnavailable, pastedLocation } = formSearch;
   return (
     <>
       <SegmentedControl
@@ -27,6 +28,7 @@ export function FormTabs({ formSearch }: { formSearch: FormSearch }): ReactNode 
           title="Search needs a connection — add manually"
         />
       )}
+      {pastedLocation && <PasteNotice location={pastedLocation} />}
     </>
   );
 }

@@ -13,6 +13,12 @@ export function SearchHints(): ReactNode {
         subtitle="Add the city for better results, like “tile museum Lisbon”."
       />
       <ListRow
+        icon="link-outline"
+        iconColor="accent"
+        title="Or paste a link"
+        subtitle="A map link or coordinates fill in the place for you."
+      />
+      <ListRow
         icon="shield-checkmark-outline"
         iconColor="accent"
         title="Nothing is sent as you type"

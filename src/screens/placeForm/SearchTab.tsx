@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { GeocoderField } from '../../components/search/GeocoderField';
 import { SearchResults } from '../../components/search/SearchResults';
 import { CategoryField } from './CategoryField';
+import { SavedLinkNotice } from './SavedLinkNotice';
 import { SearchHints } from './SearchHints';
 import { SelectedResult } from './SelectedResult';
 import type { FormSearch } from './useFormSearch';
@@ -39,6 +40,7 @@ export function SearchTab({ formSearch }: { formSearch: FormSearch }): ReactNode
           />
         }
       />
+      {search.status === 'success' && <SavedLinkNotice />}
     </>
   );
 }

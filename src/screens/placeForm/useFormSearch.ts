@@ -1,6 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { isImportedExternalId } from '../../domain/import/externalIds';
+import {
+  getPastedFields,
+  isPaste,
+  readPastedLocation,
+  type PastedLocation,
+} from '../../domain/pastedLocation';
 import type { SearchResult } from '../../domain/searchResult';
 import { usePlaceSearch, type PlaceSearch } from '../../hooks/usePlaceSearch';
 import { useServices } from '../../hooks/useServices';
@@ -15,12 +22,22 @@ export interface FormSearch {
   search: PlaceSearch;
   hasSelectedResult: boolean;
   isSearchUnavailable: boolean;
+  /** The link or coordinates last entered as the query, until the next search. */
+  pastedLocation: PastedLocation | null;
   setTab: (tab: FormTab) => void;
   setQuery: (query: string) => void;
   submitQuery: () => void;
   selectResult: (result: SearchResult) => void;
   reopenResults: () => void;
 }
+
+const NO_SEARCH_RESULT = {
+  name: '',
+  address: null,
+  countryCode: null,
+  externalId: null,
+  source: 'manual',
+} as const;
 
 function getInitialTab({ placeId, initialFields, initialQuery }: PlaceFormParams): FormTab {
   return !initialQuery && (placeId || initialFields) ? 'manual' : 'search';
@@ -33,6 +50,8 @@ export function useFormSearch(form: PlaceFormApi, params: PlaceFormParams): Form
   const [query, setQueryText] = useState(params.initialQuery ?? '');
   const [hasSelectedResult, setHasSelectedResult] = useState(false);
   const [isSearchUnavailable, setIsSearchUnavailable] = useState(false);
+  const [pastedLocation, setPastedLocation] = useState<PastedLocation | null>(null);
+  const [searchBias, setSearchBias] = useState(params.searchBias);
 
   function setTab(nextTab: FormTab): void {
     if (nextTab === 'manual' && query.trim() && !form.getValues('name')) {
@@ -48,16 +67,52 @@ export function useFormSearch(form: PlaceFormApi, params: PlaceFormParams): Form
 
   const search = usePlaceSearch(fallBackToManual);
 
-  function submitQuery(): void {
+  function fillLocatedPlace(location: PastedLocation): void {
+    // In a new place, the link replaces an earlier result or link. A saved place keeps its text.
+    if (!params.placeId) {
+      if (form.getValues('source') === 'search') setFormValues(form, NO_SEARCH_RESULT);
+      if (location.name) setFormValues(form, { name: location.name });
+    }
+    setFormValues(form, getPastedFields(location, form.getValues()));
+    Keyboard.dismiss();
+    setQueryText('');
+    setActiveTab('manual');
+  }
+
+  /** Fills the form from a link or coordinates, which are never sent to the geocoder. */
+  function applyPastedLocation(location: PastedLocation): void {
+    setPastedLocation(location);
+    if (location.kind === 'invalid') return;
+    search.resetSearch();
+    setIsSearchUnavailable(false);
+    setSearchBias(location.viewport ?? searchBias);
+
+    if (location.kind === 'located') {
+      fillLocatedPlace(location);
+    } else {
+      // The name stays in the query, where the user can refine it.
+      setFormValues(form, getPastedFields({ ...location, name: null }, form.getValues()));
+      setQueryText(location.name ?? '');
+    }
+  }
+
+  function searchForQuery(): void {
     Keyboard.dismiss();
     setIsSearchUnavailable(false);
-    search.submitSearch(query, params.searchBias);
+    setPastedLocation(null);
+    search.submitSearch(query, searchBias);
+  }
+
+  function submitQuery(): void {
+    const location = readPastedLocation(query);
+    if (location) applyPastedLocation(location);
+    else searchForQuery();
   }
 
   const handleInitialConnection = useEffectEvent((isConnected: boolean) => {
     if (tab !== 'search') return;
     if (!isConnected) fallBackToManual();
-    else if (params.initialQuery) submitQuery();
+    else if (params.initialQuery) searchForQuery();
   });
   useEffect(() => {
     void network.isConnected().then((isConnected) => handleInitialConnection(isConnected));
@@ -66,10 +121,15 @@ export function useFormSearch(form: PlaceFormApi, params: PlaceFormParams): Form
   function setQuery(text: string): void {
     setQueryText(text);
     if (text === '') search.resetSearch();
+    const location = isPaste(query, text) ? readPastedLocation(text) : null;
+    if (location) applyPastedLocation(location);
   }
 
   function selectResult(result: SearchResult): void {
-    setFormValues(form, { ...result, source: 'search' });
+    // An imported place keeps its id, so that importing its file again does not add it twice.
+    const currentId = form.getValues('externalId');
+    const externalId = isImportedExternalId(currentId) ? currentId : result.externalId;
+    setFormValues(form, { ...result, externalId, source: 'search' });
     setHasSelectedResult(true);
   }
 
@@ -79,6 +139,7 @@ export function useFormSearch(form: PlaceFormApi, params: PlaceFormParams): Form
     search,
     hasSelectedResult,
     isSearchUnavailable,
+    pastedLocation,
     setTab,
     setQuery,
     submitQuery,

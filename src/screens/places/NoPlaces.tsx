@@ -5,10 +5,12 @@ import { ScreenContent } from '../../components/ScreenContent';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { StatusView } from '../../components/StatusView';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useStartImport } from '../../hooks/useStartImport';
 import { NoPlacesIllustration } from './NoPlacesIllustration';
 
 export function NoPlaces(): ReactNode {
   const navigation = useAppNavigation();
+  const startImport = useStartImport();
   return (
     <ScreenContent>
       <ScreenTitle title="Places" />
@@ -18,6 +20,7 @@ export function NoPlaces(): ReactNode {
         message="Heard of somewhere good? Save it here. It stays on your phone."
       >
         <Button label="Add a place" icon="add" onPress={() => navigation.navigate('PlaceForm')} />
+        <Button label="Import from another app" variant="text" onPress={startImport} />
       </StatusView>
     </ScreenContent>
   );

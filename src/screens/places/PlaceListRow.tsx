@@ -1,20 +1,13 @@
 import { memo, type ReactNode } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import type { AccessibilityActionEvent } from 'react-native';
 
 import { PlaceRow } from '../../components/PlaceRow';
-import {
-  BORDER_WIDTH,
-  CONTENT_COLUMN,
-  RADIUS,
-  SCREEN_MARGIN,
-  SPACING,
-} from '../../constants/layout';
+import { RowFrame } from '../../components/RowFrame';
 import { getNoteExcerpt } from '../../domain/noteExcerpt';
 import type { RowItem } from '../../domain/placeList';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePlaceActions } from '../../hooks/usePlaceActions';
-import { createStylesHook } from '../../hooks/useTheme';
 import { SwipeableRow, type SwipeAction } from './SwipeableRow';
 
 /** Memoized because every filter change creates new list items for unchanged places. */
@@ -23,7 +16,6 @@ export const PlaceListRow = memo(function PlaceListRow({
   isFirstInGroup,
   isLastInGroup,
 }: RowItem): ReactNode {
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const { toggleVisited, confirmAndDelete } = usePlaceActions();
   const excerpt = useAppStore('filter', (state) => getNoteExcerpt(place, state.filter.query));
@@ -47,45 +39,22 @@ export const PlaceListRow = memo(function PlaceListRow({
   }
 
   return (
-    <View style={styles.column}>
-      <View style={[styles.card, isFirstInGroup && styles.first, isLastInGroup && styles.last]}>
-        <SwipeableRow leadingAction={visitAction} trailingAction={deleteAction}>
-          {(isSwiping) => (
-            <PlaceRow
-              place={place}
-              detail={excerpt && `“${excerpt}”`}
-              accessibilityActions={[
-                { name: 'toggleVisited', label: visitAction.label },
-                { name: 'delete', label: deleteAction.label },
-              ]}
-              disabled={isSwiping}
-              onAccessibilityAction={handleAccessibilityAction}
-              onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
-            />
-          )}
-        </SwipeableRow>
-      </View>
-    </View>
+    <RowFrame isFirstInGroup={isFirstInGroup} isLastInGroup={isLastInGroup}>
+      <SwipeableRow leadingAction={visitAction} trailingAction={deleteAction}>
+        {(isSwiping) => (
+          <PlaceRow
+            place={place}
+            detail={excerpt && `“${excerpt}”`}
+            accessibilityActions={[
+              { name: 'toggleVisited', label: visitAction.label },
+              { name: 'delete', label: deleteAction.label },
+            ]}
+            disabled={isSwiping}
+            onAccessibilityAction={handleAccessibilityAction}
+            onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
+          />
+        )}
+      </SwipeableRow>
+    </RowFrame>
   );
 });
-
-const useStyles = createStylesHook(({ colors }) => ({
-  column: { ...CONTENT_COLUMN, paddingHorizontal: SCREEN_MARGIN },
-  card: {
-    overflow: 'hidden',
-    borderWidth: BORDER_WIDTH,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  first: {
-    borderTopWidth: BORDER_WIDTH,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  last: {
-    marginBottom: SPACING.sm,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
-}));

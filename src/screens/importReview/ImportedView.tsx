@@ -1,0 +1,71 @@
+import { useEffect, type ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { ScreenContent } from '../../components/ScreenContent';
+import { StatusView } from '../../components/StatusView';
+import { formatCount } from '../../domain/format';
+import { reportFailure, showToast } from '../../hooks/toast';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useServices } from '../../hooks/useServices';
+
+export function ImportedView({ placeIds }: { placeIds: string[] }): ReactNode {
+  const { placeService, haptics } = useServices();
+  const navigation = useAppNavigation();
+  const requestConfirmation = useConfirmation();
+  const clearFilter = useAppStore('filter', (state) => state.clearFilter);
+  const unlocatedCount = useAppStore(
+    'places',
+    ({ entriesById }) => placeIds.filter((id) => entriesById.get(id)?.place.lat === null).length,
+  );
+  const countText = formatCount(placeIds.length, 'place');
+  useAnnouncement(`${countText} imported`);
+  useEffect(() => haptics.playSuccess(), [haptics]);
+
+  function showPlaces(): void {
+    // An earlier search would hide the imported places.
+    clearFilter();
+    navigation.popTo('Tabs', { screen: 'Places' });
+  }
+
+  async function undoImport(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Undo this import?',
+      message: `This removes the ${countText} that it added. Your other places stay.`,
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    if (await reportFailure('Couldn’t undo the import', placeService.deletePlaces(placeIds))) {
+      showToast('Import undone');
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <ScreenContent>
+      <StatusView
+        icon="checkmark-circle"
+        color="success"
+        title={`${countText} imported`}
+        message={
+          unlocatedCount > 0
+            ? `${formatCount(unlocatedCount, 'place isn’t', 'places aren’t')} on the map yet. Find locations now, or later from the Map tab.`
+            : 'Everything is in your list and on the map.'
+        }
+      >
+        <Button label="Show my places" onPress={showPlaces} />
+        {unlocatedCount > 0 && (
+          <Button
+            label="Find locations"
+            variant="text"
+            onPress={() => navigation.navigate('UnlocatedPlaces')}
+          />
+        )}
+        <Button label="Undo import" variant="textDanger" onPress={undoImport} />
+      </StatusView>
+    </ScreenContent>
+  );
+}

@@ -1,0 +1,88 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { PlaceRow } from '../../components/PlaceRow';
+import { RowFrame } from '../../components/RowFrame';
+import { Screen } from '../../components/Screen';
+import { ScreenContent } from '../../components/ScreenContent';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { StatusView } from '../../components/StatusView';
+import { CONTENT_COLUMN, SCREEN_MARGIN, SPACING } from '../../constants/layout';
+import { formatCount } from '../../domain/format';
+import { hasCoordinates } from '../../domain/geo';
+import type { Place } from '../../domain/place';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFindLocation } from '../../hooks/useFindLocation';
+import type { StackScreenProps } from '../../types/routes';
+
+function UnlocatedPlaceList({ places }: { places: Place[] }): ReactNode {
+  const findLocation = useFindLocation();
+  const insets = useSafeAreaInsets();
+
+  function renderItem({ item, index }: ListRenderItemInfo<Place>): ReactElement {
+    return (
+      <RowFrame isFirstInGroup={index === 0} isLastInGroup={index === places.length - 1}>
+        <PlaceRow
+          place={item}
+          accessibilityHint="Searches for its location"
+          trailing={<Icon name="search-outline" color="accent" isFixedSize />}
+          onPress={() => findLocation(item)}
+        />
+      </RowFrame>
+    );
+  }
+
+  return (
+    <FlashList
+      data={places}
+      renderItem={renderItem}
+      keyExtractor={(place) => place.id}
+      contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xxl }}
+      ListHeaderComponent={
+        <AppText color="textMuted" style={styles.introduction}>
+          {formatCount(places.length, 'place has', 'places have')} no coordinates. Choose a place to
+          search for its location.
+        </AppText>
+      }
+    />
+  );
+}
+
+export function UnlocatedPlacesScreen({
+  navigation,
+}: StackScreenProps<'UnlocatedPlaces'>): ReactNode {
+  const entries = useAppStore('places', (state) => state.entries);
+  const places = entries.map((entry) => entry.place).filter((place) => !hasCoordinates(place));
+
+  return (
+    <Screen>
+      <ScreenHeader title="Not on the map" />
+      {places.length > 0 ? (
+        <UnlocatedPlaceList places={places} />
+      ) : (
+        <ScreenContent>
+          <StatusView
+            icon="checkmark-circle"
+            color="success"
+            title="Every place is on the map"
+            message="There are no locations left to find."
+          >
+            <Button
+              label="Show the map"
+              onPress={() => navigation.popTo('Tabs', { screen: 'Map' })}
+            />
+          </StatusView>
+        </ScreenContent>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { ...CONTENT_COLUMN, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.lg },
+});
