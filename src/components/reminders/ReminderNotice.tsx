@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+
+import { describeMissingRequirements } from '../../domain/reminderText';
+import { useReminderStatus } from '../../hooks/useReminderStatus';
+import { useServices } from '../../hooks/useServices';
+import { RowNotice } from './RowNotice';
+
+/** Explains why reminders that the user turned on cannot fire. Otherwise it renders nothing. */
+export function ReminderNotice(): ReactNode {
+  const { linking, reminderService } = useServices();
+  const status = useReminderStatus();
+  const retryAction = { label: 'Try again', onPress: reminderService.refreshReminders };
+
+  switch (status.state) {
+    case 'blocked':
+      return (
+        <RowNotice
+          tone="warning"
+          title="Reminders need background location"
+          message={describeMissingRequirements(status.missingRequirements)}
+          action={{ label: 'Open settings', onPress: () => linking.openSettings() }}
+        />
+      );
+    case 'failed':
+      return (
+        <RowNotice
+          tone="danger"
+          title="Reminders couldn’t start"
+          message="Your phone reported an error. Your places are unchanged."
+          action={retryAction}
+        />
+      );
+    case 'awaitingPosition':
+      return (
+        <RowNotice
+          tone="warning"
+          icon="locate"
+          title="Waiting for your location"
+          message="Reminders continue by themselves once your phone knows where you are."
+          action={retryAction}
+        />
+      );
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,13 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import { hasActiveReminder } from '../domain/place';
+import type { PlaceEntry } from '../domain/placeIndex';
+import { useAppStore } from './useAppStore';
+
+/** Returns the places with an active reminder. A change to another place causes no render. */
+export function useReminderEntries(): PlaceEntry[] {
+  return useAppStore(
+    'places',
+    useShallow(({ entries }) => entries.filter(({ place }) => hasActiveReminder(place))),
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { PlaceRow } from '../../components/PlaceRow';
+import { formatDistance } from '../../domain/format';
+import type { Place } from '../../domain/place';
+import { formatDayAndTime } from '../../domain/timeFormat';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+
+function useLastNotificationLabel(placeId: string): string | null {
+  const { clock, locale } = useServices();
+  return useAppStore('reminders', ({ lastFiredTimes }) => {
+    if (lastFiredTimes === null) return null;
+    const lastFiredAt = lastFiredTimes.get(placeId);
+    return lastFiredAt
+      ? `Last reminder: ${formatDayAndTime(lastFiredAt, clock.now(), locale.languageTag)}`
+      : 'No reminder sent yet';
+  });
+}
+
+export function ReminderListRow({ place }: { place: Place }): ReactNode {
+  const navigation = useAppNavigation();
+  const radius = formatDistance(place.remindRadiusM, useServices().locale.unitSystem);
+  const lastNotificationLabel = useLastNotificationLabel(place.id);
+  return (
+    <PlaceRow
+      place={place}
+      detail={[`Within ${radius}`, lastNotificationLabel].filter(Boolean).join('\n')}
+      onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
+    />
+  );
+}
