@@ -9,11 +9,13 @@ import type { ReactNode } from 'react';
 import type { Theme } from '../domain/theme';
 import { useTheme } from '../hooks/useTheme';
 import { AboutScreen } from '../screens/about/AboutScreen';
+import { ImportReviewScreen } from '../screens/importReview/ImportReviewScreen';
 import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
 import { PlaceDetailScreen } from '../screens/placeDetail/PlaceDetailScreen';
 import { PlaceFormScreen } from '../screens/placeForm/PlaceFormScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { RestoreReviewScreen } from '../screens/restoreReview/RestoreReviewScreen';
+import { UnlocatedPlacesScreen } from '../screens/unlocatedPlaces/UnlocatedPlacesScreen';
 import type { StackParams } from '../types/routes';
 import { navigationRef } from './navigationRef';
 import { TabNavigator } from './TabNavigator';
@@ -43,6 +45,8 @@ export function AppNavigator(): ReactNode {
           options={{ animation: 'fade', gestureEnabled: false }}
         />
         <Stack.Screen name="RestoreReview" component={RestoreReviewScreen} />
+        <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
+        <Stack.Screen name="UnlocatedPlaces" component={UnlocatedPlacesScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>

@@ -3,10 +3,13 @@ import { setTimeout } from 'node:timers/promises';
 
 import { navigationRef } from '../../src/navigation/navigationRef';
 
-/** Runs pending promises and zero-delay timers, then the ones that the resulting effects start. */
+// The tab navigator updates its state 32 ms after each tab change.
+const TAB_TRANSITION_MS = 40;
+
+/** Runs pending promises, then the promises and short timers that the resulting effects start. */
 export async function flushPromises() {
   await act(() => setTimeout(0));
-  await act(() => setTimeout(0));
+  await act(() => setTimeout(TAB_TRANSITION_MS));
 }
 
 /** Runs `action`, such as a change to a fake, and waits until the app has reacted. */

@@ -7,6 +7,7 @@ import { hasCoordinates } from '../../domain/geo';
 import type { Place } from '../../domain/place';
 import { useServices } from '../../hooks/useServices';
 import { AddressRow } from './AddressRow';
+import { FindLocationRow } from './FindLocationRow';
 
 export function PlaceAttributes({ place }: { place: Place }): ReactNode {
   const { languageTag } = useServices().locale;
@@ -15,6 +16,7 @@ export function PlaceAttributes({ place }: { place: Place }): ReactNode {
     : 'Visited';
   return (
     <RowGroup>
+      {!hasCoordinates(place) && <FindLocationRow place={place} />}
       {place.visited && (
         <ListRow icon="checkmark-circle" iconColor="success" title={visitedTitle} />
       )}
