@@ -4,6 +4,7 @@ import { seedPlaces } from '../data/seedPlaces';
 import type { Preview } from '../preview';
 import { PanelButtons, PanelCheckbox, PanelSection, PanelSelect } from './controls';
 import { GeocoderControls } from './GeocoderControls';
+import { LocationControls } from './LocationControls';
 import { PhotoControls } from './PhotoControls';
 
 export function DevPanel({ preview }: { preview: Preview }): ReactNode {
@@ -38,6 +39,7 @@ export function DevPanel({ preview }: { preview: Preview }): ReactNode {
       </PanelSection>
       <GeocoderControls preview={preview} />
       <PhotoControls preview={preview} />
+      <LocationControls preview={preview} />
     </aside>
   );
 }

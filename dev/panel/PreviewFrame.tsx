@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import type { Preview } from '../preview';
 import { DevPanel } from './DevPanel';
 import './preview.css';
+import { NotificationBanner } from './NotificationBanner';
 import { SystemMessage } from './SystemMessage';
 
 const PANEL_MIN_WINDOW_WIDTH = 1000;
@@ -21,6 +22,7 @@ export function PreviewFrame({ preview, children }: PreviewFrameProps): ReactNod
     <div className={hasPanel ? 'preview with-panel' : 'preview'}>
       <main className="phone">
         {children}
+        <NotificationBanner preview={preview} />
         <SystemMessage />
       </main>
       {hasPanel && <DevPanel preview={preview} />}

@@ -14,6 +14,7 @@ import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
 import { PlaceDetailScreen } from '../screens/placeDetail/PlaceDetailScreen';
 import { PlaceFormScreen } from '../screens/placeForm/PlaceFormScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
+import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { RestoreReviewScreen } from '../screens/restoreReview/RestoreReviewScreen';
 import { UnlocatedPlacesScreen } from '../screens/unlocatedPlaces/UnlocatedPlacesScreen';
 import type { StackParams } from '../types/routes';
@@ -47,6 +48,7 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="RestoreReview" component={RestoreReviewScreen} />
         <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
         <Stack.Screen name="UnlocatedPlaces" component={UnlocatedPlacesScreen} />
+        <Stack.Screen name="Reminders" component={RemindersScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>

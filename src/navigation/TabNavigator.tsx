@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { useDraftRecovery } from '../hooks/useDraftRecovery';
+import { useNotificationTap } from '../hooks/useNotificationTap';
 import { PlacesScreen } from '../screens/places/PlacesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabParams } from '../types/routes';
@@ -11,6 +12,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactNode {
   useDraftRecovery();
+  useNotificationTap();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

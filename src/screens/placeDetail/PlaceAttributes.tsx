@@ -8,6 +8,7 @@ import type { Place } from '../../domain/place';
 import { useServices } from '../../hooks/useServices';
 import { AddressRow } from './AddressRow';
 import { FindLocationRow } from './FindLocationRow';
+import { ReminderRow } from './ReminderRow';
 
 export function PlaceAttributes({ place }: { place: Place }): ReactNode {
   const { languageTag } = useServices().locale;
@@ -21,6 +22,7 @@ export function PlaceAttributes({ place }: { place: Place }): ReactNode {
         <ListRow icon="checkmark-circle" iconColor="success" title={visitedTitle} />
       )}
       {(place.address !== null || hasCoordinates(place)) && <AddressRow place={place} />}
+      <ReminderRow place={place} />
       <ListRow
         icon="calendar-outline"
         title={`Added ${formatDate(place.createdAt, languageTag)}`}

@@ -13,6 +13,7 @@ import { FormTabs } from './FormTabs';
 import { ManualTab } from './ManualTab';
 import { NoteField } from './NoteField';
 import { PhotoField } from './PhotoField';
+import { ReminderField } from './ReminderField';
 import { SearchTab } from './SearchTab';
 import { useFormPhoto } from './useFormPhoto';
 import { useFormSearch } from './useFormSearch';
@@ -53,6 +54,7 @@ function PlaceForm({ savedPlace, params }: PlaceFormProps): ReactNode {
             <>
               <NoteField />
               <PhotoField photo={photo} />
+              <ReminderField />
             </>
           )}
         </ScreenContent>

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 
 import { Card, RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { MasterReminderSwitch } from '../../components/reminders/MasterReminderSwitch';
 import { Screen } from '../../components/Screen';
 import { ScreenContent } from '../../components/ScreenContent';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { Section } from '../../components/Section';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { LockRow } from './LockRow';
+import { RemindersRow } from './RemindersRow';
 import { TextSizeControl } from './TextSizeControl';
 import { ThemeControl } from './ThemeControl';
 
@@ -25,6 +27,8 @@ export function SettingsScreen(): ReactNode {
         </Section>
         <Section title="Reminders and privacy">
           <RowGroup>
+            <MasterReminderSwitch />
+            <RemindersRow />
             <LockRow />
           </RowGroup>
         </Section>
