@@ -14,6 +14,9 @@ const COMMENT_MAX_BYTES = 0xffff;
 // About 300,000 entries.
 const DIRECTORY_MAX_BYTES = 32 * 1024 * 1024;
 
+export const STORE_METHOD = 0;
+export const DEFLATE_METHOD = 8;
+
 export interface ByteSource {
   size: number;
   /** Returns fewer than `length` bytes at the end of the source. */

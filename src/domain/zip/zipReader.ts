@@ -1,9 +1,12 @@
-import { inflateSync, strFromU8, ZipPassThrough } from 'fflate';
+import { buf as computeCrc } from 'crc-32';
+import { inflateSync, strFromU8 } from 'fflate';
 
 import {
+  DEFLATE_METHOD,
   readDirectoryHeaders,
   readInteger,
   readRange,
+  STORE_METHOD,
   ZipError,
   type ByteSource,
   type DirectoryHeader,
@@ -13,8 +16,6 @@ export { ZipError, type ByteSource };
 
 const MAGIC_NUMBER = 'PK';
 const LOCAL_HEADER_SIZE = 30;
-const STORE_METHOD = 0;
-const DEFLATE_METHOD = 8;
 
 export interface ZipEntry {
   path: string;
@@ -22,14 +23,6 @@ export interface ZipEntry {
   size: number;
   /** Returns exactly `size` bytes that match the entry's checksum, or rejects with `ZipError`. */
   readBytes(): Promise<Uint8Array>;
-}
-
-/** fflate exposes CRC-32 only as the `crc` of an entry that it writes. */
-function computeCrc(bytes: Uint8Array): number {
-  const entry = new ZipPassThrough('');
-  entry.ondata = () => undefined;
-  entry.push(bytes, true);
-  return entry.crc >>> 0;
 }
 
 function inflateBytes(compressedBytes: Uint8Array, size: number): Uint8Array {
@@ -59,7 +52,8 @@ async function readEntryBytes(source: ByteSource, header: DirectoryHeader): Prom
   const data = await readRange(source, dataOffset, header.compressedSize);
 
   const bytes = compressionMethod === DEFLATE_METHOD ? inflateBytes(data, size) : data;
-  if (bytes.length !== size || computeCrc(bytes) !== header.crc) throw new ZipError('damaged');
+  const unsignedCrc = computeCrc(bytes) >>> 0;
+  if (bytes.length !== size || unsignedCrc !== header.crc) throw new ZipError('damaged');
   return bytes;
 }
 

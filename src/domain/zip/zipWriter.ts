@@ -1,4 +1,7 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { buf as computeCrc } from 'crc-32';
+import { Zip, type ZipInputFile } from 'fflate';
+
+import { STORE_METHOD } from './zipDirectory';
 
 export type AppendBytes = (bytes: Uint8Array) => Promise<void>;
 
@@ -9,7 +12,7 @@ export interface ZipWriter {
   finishArchive(): Promise<void>;
 }
 
-/** Streams an archive of uncompressed entries: JPEG does not shrink, and deflate is slow in Hermes. */
+/** Streams uncompressed entries: JPEG does not shrink, and deflate is slow without a JIT. */
 export function createZipWriter(appendBytes: AppendBytes, modifiedAt: Date): ZipWriter {
   const pendingChunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
@@ -23,10 +26,16 @@ export function createZipWriter(appendBytes: AppendBytes, modifiedAt: Date): Zip
 
   return {
     async addEntry(path, bytes) {
-      const entry = new ZipPassThrough(path);
-      entry.mtime = modifiedAt;
+      // The checksum is most of a backup's CPU time, and crc-32 is faster than `ZipPassThrough`.
+      const entry: ZipInputFile = {
+        filename: path,
+        mtime: modifiedAt,
+        compression: STORE_METHOD,
+        size: bytes.length,
+        crc: computeCrc(bytes),
+      };
       zip.add(entry);
-      entry.push(bytes, true);
+      entry.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, true);
       await flushChunks();
     },
 
