@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import type { Theme } from '../domain/theme';
 import { useTheme } from '../hooks/useTheme';
 import { AboutScreen } from '../screens/about/AboutScreen';
+import { ImportExportScreen } from '../screens/importExport/ImportExportScreen';
 import { ImportReviewScreen } from '../screens/importReview/ImportReviewScreen';
 import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
 import { PlaceDetailScreen } from '../screens/placeDetail/PlaceDetailScreen';
@@ -49,6 +50,7 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
         <Stack.Screen name="UnlocatedPlaces" component={UnlocatedPlacesScreen} />
         <Stack.Screen name="Reminders" component={RemindersScreen} />
+        <Stack.Screen name="ImportExport" component={ImportExportScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>

@@ -35,6 +35,11 @@ export function SettingsScreen(): ReactNode {
         <Section title="Your places">
           <RowGroup>
             <ListRow
+              icon="download-outline"
+              title="Import and export"
+              onPress={() => navigation.navigate('ImportExport')}
+            />
+            <ListRow
               icon="information-circle-outline"
               title="About"
               onPress={() => navigation.navigate('About')}
