@@ -2,7 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
 const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.join(__dirname, '..')];
+// Listed one by one: with the repository root instead, Metro misses changes outside dev/.
+config.watchFolders.push(path.join(__dirname, '../src'), path.join(__dirname, '../assets'));
 config.resolver.assetExts.push('wasm', 'mbtiles', 'pbf');
 
 module.exports = config;
