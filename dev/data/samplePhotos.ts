@@ -1,10 +1,10 @@
 import { Asset } from 'expo-asset';
 
 import { upsertPhotos } from '../../src/database/photoQueries';
-import type { Size } from '../../src/domain/imageTransform';
-import { buildPhoto, type EncodedImage } from '../../src/domain/photo';
+import { getThumbnailTransform, type Size } from '../../src/domain/imageTransform';
+import { buildPhoto, getThumbnailPath, type EncodedImage } from '../../src/domain/photo';
 import type { Place } from '../../src/domain/place';
-import type { CoreServices } from '../../src/services/createCoreServices';
+import type { Services } from '../../src/services/createServices';
 import bamboo from './pictures/bamboo.jpg';
 import bookshop from './pictures/bookshop.jpg';
 import cocktail from './pictures/cocktail.jpg';
@@ -33,48 +33,68 @@ const PICTURES_BY_PLACE_NAME = new Map([
   ['The High Line', skyline],
 ]);
 
-const RENDERED_SIZE: Size = { width: 1200, height: 900 };
-// Thousands of copies at the rendered size would fill the browser's storage quota.
-const REDUCED_SIZE: Size = { width: 320, height: 240 };
+interface PictureImages {
+  photo: EncodedImage;
+  thumbnail: EncodedImage;
+}
 
-async function fetchPicture(assetModule: number): Promise<Blob> {
+async function readImage(jpeg: Blob, { width, height }: Size): Promise<EncodedImage> {
+  return { width, height, bytes: new Uint8Array(await jpeg.arrayBuffer()) };
+}
+
+// The manipulator's browser version resizes in JavaScript, which would delay the first list.
+async function drawThumbnail(bitmap: ImageBitmap): Promise<EncodedImage> {
+  const { crop, resize = crop } = getThumbnailTransform(bitmap);
+  const { originX, originY, width, height } = crop;
+  const square = await createImageBitmap(bitmap, originX, originY, width, height, {
+    resizeWidth: resize.width,
+    resizeQuality: 'high',
+  });
+  const canvas = new OffscreenCanvas(resize.width, resize.height);
+  canvas.getContext('2d')?.drawImage(square, 0, 0);
+  return readImage(await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 }), canvas);
+}
+
+async function loadPicture(assetModule: number): Promise<PictureImages> {
   const response = await fetch(Asset.fromModule(assetModule).uri);
-  return response.blob();
+  const jpeg = await response.blob();
+  const bitmap = await createImageBitmap(jpeg);
+  return { photo: await readImage(jpeg, bitmap), thumbnail: await drawThumbnail(bitmap) };
 }
 
-async function readImage(jpeg: Blob, size: Size): Promise<EncodedImage> {
-  return { ...size, bytes: new Uint8Array(await jpeg.arrayBuffer()) };
-}
-
-async function loadReducedImage(assetModule: number): Promise<EncodedImage> {
-  const bitmap = await createImageBitmap(await fetchPicture(assetModule));
-  const canvas = new OffscreenCanvas(REDUCED_SIZE.width, REDUCED_SIZE.height);
-  canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
-  return readImage(await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.7 }), REDUCED_SIZE);
+/** Returns the images to store, by photo id. */
+async function assignPictures(places: Place[]): Promise<Map<string, PictureImages>> {
+  const placeNames = [...PICTURES_BY_PLACE_NAME.keys()];
+  const pictures = await Promise.all([...PICTURES_BY_PLACE_NAME.values()].map(loadPicture));
+  const assignments = new Map<string, PictureImages>();
+  for (const { id, name, photoId } of places) {
+    const picture =
+      pictures[photoId ? assignments.size % pictures.length : placeNames.indexOf(name)];
+    if (!picture) continue;
+    // Thousands of full-size copies would fill the browser's storage quota.
+    if (photoId) assignments.set(photoId, { ...picture, photo: picture.thumbnail });
+    // The place's id doubles as the photo id, so that every seeding gives the same ids.
+    else assignments.set(id, picture);
+  }
+  return assignments;
 }
 
 /**
  * Stores a picture for twelve of the sample places and for each generated place with a `photoId`.
  * Returns `places` with their photo ids, for the caller to write.
  */
-export async function attachSamplePhotos(
-  { database, photoFiles }: Pick<CoreServices, 'database' | 'photoFiles'>,
-  places: Place[],
-): Promise<Place[]> {
-  const reducedImages = await Promise.all(
-    [...PICTURES_BY_PLACE_NAME.values()].map(loadReducedImage),
+export async function attachSamplePhotos(services: Services, places: Place[]): Promise<Place[]> {
+  const { database, photoFiles, fileStorage, clock } = services;
+  const assignments = await assignPictures(places);
+  const photos = await Promise.all(
+    [...assignments].map(async ([photoId, { photo, thumbnail }]) => {
+      await photoFiles.writePhoto(photoId, photo.bytes);
+      await fileStorage.writeFile(getThumbnailPath(photoId), thumbnail.bytes);
+      return buildPhoto(photoId, photo, clock.now());
+    }),
   );
-  const images = new Map<string, EncodedImage>();
-  for (const { id, name, photoId } of places) {
-    const picture = PICTURES_BY_PLACE_NAME.get(name);
-    const reducedImage = reducedImages[images.size % reducedImages.length];
-    if (photoId && reducedImage) images.set(photoId, reducedImage);
-    // The place's id doubles as the photo id, so that every seeding gives the same ids.
-    else if (picture) images.set(id, await readImage(await fetchPicture(picture), RENDERED_SIZE));
-  }
-
-  await Promise.all([...images].map(([id, image]) => photoFiles.writePhoto(id, image.bytes)));
-  const photos = [...images].map(([id, image]) => buildPhoto(id, image, new Date()));
   await database.write((connection) => upsertPhotos(connection, photos));
-  return places.map((place) => (images.has(place.id) ? { ...place, photoId: place.id } : place));
+  return places.map((place) =>
+    assignments.has(place.id) ? { ...place, photoId: place.id } : place,
+  );
 }

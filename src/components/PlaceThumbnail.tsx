@@ -1,24 +1,29 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SIZES } from '../constants/layout';
+import { RADIUS } from '../constants/layout';
 import type { Place } from '../domain/place';
 import { usePhotoImage } from '../hooks/usePhotoImage';
-import { createStylesHook } from '../hooks/useTheme';
 import { CategoryTile } from './CategoryTile';
 
+/** The category tile, which the photo's thumbnail covers once it has loaded. */
 export function PlaceThumbnail({ place }: { place: Place }): ReactNode {
-  const styles = useStyles();
   const { isMissing, imageProps } = usePhotoImage(place.photoId, 'thumbnail');
-  if (isMissing) return <CategoryTile category={place.category} />;
-  return <Image {...imageProps} alt={`Thumbnail of ${place.name}`} style={styles.thumbnail} />;
+  return (
+    <View>
+      <CategoryTile category={place.category} />
+      {!isMissing && (
+        <Image
+          {...imageProps}
+          accessibilityLabel={`Thumbnail of ${place.name}`}
+          style={[StyleSheet.absoluteFill, styles.thumbnail]}
+        />
+      )}
+    </View>
+  );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  thumbnail: {
-    width: SIZES.thumbnail,
-    height: SIZES.thumbnail,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.fieldFill,
-  },
-}));
+const styles = StyleSheet.create({
+  thumbnail: { borderRadius: RADIUS.control },
+});

@@ -7,9 +7,14 @@ export interface Size {
   height: number;
 }
 
+interface CropRectangle extends Size {
+  originX: number;
+  originY: number;
+}
+
 /** `crop` applies first. An absent step leaves the image unchanged. */
 export interface ImageTransform {
-  crop?: Size & { originX: number; originY: number };
+  crop?: CropRectangle;
   resize?: Size;
 }
 
@@ -28,7 +33,10 @@ export function getPhotoTransform(size: Size): ImageTransform {
 }
 
 /** Crops the centred square, so that the thumbnail of a panorama is as sharp as any other. */
-export function getThumbnailTransform({ width, height }: Size): ImageTransform {
+export function getThumbnailTransform({
+  width,
+  height,
+}: Size): ImageTransform & { crop: CropRectangle } {
   const side = Math.min(width, height);
   const crop = {
     originX: Math.floor((width - side) / 2),

@@ -40,7 +40,7 @@ export function PhotoViewerScreen({
           <Image
             {...imageProps}
             accessible
-            alt={`Photo of ${title}`}
+            accessibilityLabel={`Photo of ${title}`}
             contentFit="contain"
             allowDownscaling={false}
             draggable={false}

@@ -17,7 +17,7 @@ export function PhotoHeader({ imageProps, minHeight, onPress }: PhotoHeaderProps
   const styles = useStyles();
   return (
     <Touchable aria-label="View photo" style={[styles.header, { minHeight }]} onPress={onPress}>
-      <Image {...imageProps} alt="" style={StyleSheet.absoluteFill} />
+      <Image {...imageProps} aria-hidden style={StyleSheet.absoluteFill} />
       <View style={[StyleSheet.absoluteFill, styles.shade]} />
     </Touchable>
   );

@@ -37,7 +37,12 @@ export function PhotoPreview({
           </AppText>
         </View>
       ) : (
-        <Image {...imageProps} accessible alt="Attached photo" style={StyleSheet.absoluteFill} />
+        <Image
+          {...imageProps}
+          accessible
+          accessibilityLabel="Attached photo"
+          style={StyleSheet.absoluteFill}
+        />
       )}
       <View style={styles.actions}>
         {isBusy ? (
