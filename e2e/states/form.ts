@@ -1,0 +1,108 @@
+import type { Page } from '@playwright/test';
+
+import type { ScreenState } from '../support/screenStates';
+import {
+  enterText,
+  getAlert,
+  getButton,
+  getHeading,
+  openPlace,
+  pressButton,
+  selectTab,
+} from '../support/userActions';
+
+async function searchForPlace(page: Page, query: string) {
+  await pressButton(page, 'Add a place');
+  await enterText(page, 'Search for a place', query);
+  await page.keyboard.press('Enter');
+}
+
+async function openManualTab(page: Page) {
+  await pressButton(page, 'Add a place');
+  await selectTab(page, 'Manual');
+}
+
+export const states: ScreenState[] = [
+  {
+    name: 'search',
+    setUp: (page) => pressButton(page, 'Add a place'),
+    getSubject: (page) => page.getByRole('searchbox', { name: 'Search for a place' }),
+  },
+  {
+    name: 'search-pending',
+    isTransient: true,
+    async setUp(page) {
+      await page.evaluate(() =>
+        window.someplace.fakes.geocoder.state.setState({ outcome: 'pending' }),
+      );
+      await searchForPlace(page, 'museu');
+    },
+    getSubject: (page) => page.getByText('Searching…'),
+  },
+  {
+    name: 'search-results',
+    appOptions: { seed: 'sample' },
+    setUp: (page) => searchForPlace(page, 'museu lisbon'),
+    getSubject: (page) => getButton(page, /^Museu Nacional do Azulejo.*already saved/),
+  },
+  {
+    name: 'search-no-results',
+    setUp: (page) => searchForPlace(page, 'Donaudampfschifffahrtsgesellschaft'),
+    getSubject: (page) => getHeading(page, 'No results'),
+  },
+  {
+    name: 'duplicate-result',
+    appOptions: { seed: 'sample' },
+    async setUp(page) {
+      await searchForPlace(page, 'azulejo');
+      await pressButton(page, /^Museu Nacional do Azulejo/);
+    },
+    getSubject: (page) => getAlert(page, 'You may have saved this already'),
+  },
+  {
+    name: 'offline',
+    async setUp(page) {
+      await page.evaluate(() =>
+        window.someplace.fakes.network.state.setState({ isConnected: false }),
+      );
+      await pressButton(page, 'Add a place');
+    },
+    getSubject: (page) => getAlert(page, 'Search needs a connection'),
+  },
+  {
+    name: 'invalid',
+    async setUp(page) {
+      await openManualTab(page);
+      await enterText(page, 'Coordinates', 'north');
+      await pressButton(page, 'Save');
+    },
+    getSubject: (page) => getAlert(page, 'Give this place a name.'),
+  },
+  {
+    name: 'edit-long-name',
+    appOptions: { seed: 'long-names' },
+    async setUp(page) {
+      await openPlace(page, 'Old Whaling Station');
+      await pressButton(page, 'Edit');
+    },
+    getSubject: (page) => getHeading(page, 'Edit place'),
+  },
+  {
+    name: 'country-picker',
+    async setUp(page) {
+      await openManualTab(page);
+      await pressButton(page, /^Country/);
+      await enterText(page, 'Search countries', 'south');
+    },
+    getSubject: (page) => page.getByRole('radio', { name: 'South Africa' }),
+  },
+  {
+    name: 'discard-dialog',
+    async setUp(page) {
+      await openManualTab(page);
+      await enterText(page, 'Name', 'Corner bakery');
+      await pressButton(page, 'Cancel');
+    },
+    getSubject: (page) => getButton(page, 'Discard'),
+  },
+];

@@ -1,0 +1,40 @@
+import { defineConfig } from '@playwright/test';
+
+import { getLaunchOptions } from './e2e/support/chromium';
+import { DEVICES } from './e2e/support/display';
+import { PREVIEW_URL } from './e2e/support/previewAddress';
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: PREVIEW_URL,
+    launchOptions: getLaunchOptions(),
+    viewport: DEVICES['large-phone'].viewport,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Lisbon',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'flows', testDir: 'e2e/flows' },
+    {
+      name: 'layout',
+      testDir: 'e2e/layout',
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      use: { contextOptions: { reducedMotion: 'reduce' }, deviceScaleFactor: 2 },
+    },
+  ],
+  webServer: {
+    command: 'npx tsx e2e/support/servePreview.ts',
+    url: PREVIEW_URL,
+    timeout: 600_000,
+  },
+});
