@@ -5,6 +5,7 @@ import type { Preview } from '../preview';
 import { PanelButtons, PanelCheckbox, PanelSection, PanelSelect } from './controls';
 import { GeocoderControls } from './GeocoderControls';
 import { LocationControls } from './LocationControls';
+import { LockControls } from './LockControls';
 import { PhotoControls } from './PhotoControls';
 
 export function DevPanel({ preview }: { preview: Preview }): ReactNode {
@@ -40,6 +41,7 @@ export function DevPanel({ preview }: { preview: Preview }): ReactNode {
       <GeocoderControls preview={preview} />
       <PhotoControls preview={preview} />
       <LocationControls preview={preview} />
+      <LockControls preview={preview} />
     </aside>
   );
 }
