@@ -59,3 +59,29 @@ test('the text of a deleted place is gone from the database file', async () => {
   const fileText = Buffer.from(await context.sqlite.exportFile()).toString('latin1');
   expect(fileText).not.toMatch(/Secret Garden|private note/);
 });
+
+describe.each([
+  ['add', 4, ({ placeService }) => placeService.addPlace(place)],
+  ['edit', 5, ({ placeService }) => placeService.saveEdit(place, { ...place, name: 'Renamed' })],
+  ['delete', 5, ({ placeService }) => placeService.deletePlaces([place.id])],
+])('%s', (_name, statementCount, runOperation) => {
+  test(`runs ${statementCount} statements`, async () => {
+    context.sqlite.statements.length = 0;
+
+    await runOperation(context);
+
+    expect(context.sqlite.statements).toHaveLength(statementCount);
+  });
+
+  test.each([...Array(statementCount).keys()])(
+    'changes nothing if statement %i fails',
+    async (index) => {
+      context.sqlite.failStatementAt(index);
+
+      await expect(runOperation(context)).rejects.toThrow('disk I/O error');
+
+      const { placeRepository } = createTestContext({ sqlite: context.sqlite });
+      expect(await placeRepository.getPlaces()).toEqual([place]);
+    },
+  );
+});

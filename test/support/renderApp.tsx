@@ -11,7 +11,7 @@ import { createCoreServices } from '../../src/services/createCoreServices';
 import { getAppInstance } from '../../src/stores/appInstance';
 import { createPhotoDependencies } from './photoDependencies';
 import { createTestSqlite } from './testSqlite';
-import { flushPromises } from './userActions';
+import { waitForTabTransition } from './userActions';
 
 /** A phone's worth of fakes. It outlives the app, so rendering on it again is a restart. */
 export function createTestDevice(overrides = {}) {
@@ -52,7 +52,7 @@ export async function renderApp({
   const { services, stores } = getAppInstance(dependencies);
   services.reminderService.defineTasks();
   const { unmount } = render(<App dependencies={dependencies} />);
-  await flushPromises();
+  await waitForTabTransition();
 
   async function restartApp() {
     await act(async () => unmount());

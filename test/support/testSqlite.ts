@@ -46,8 +46,22 @@ export function createTestSqlite(fileBytes?: Uint8Array) {
       sqlite.beforeStatement = (sql) => {
         if (pattern.test(sql)) throw new Error(message);
       };
-      return () => void (sqlite.beforeStatement = () => undefined);
+      return stopFailing;
+    },
+
+    /** Makes the statement at `index`, counted from this call, fail. */
+    failStatementAt(index: number | null) {
+      let statementIndex = 0;
+      sqlite.beforeStatement = () => {
+        if (statementIndex++ === index) throw new Error('disk I/O error');
+      };
+      return stopFailing;
     },
   };
+
+  function stopFailing() {
+    sqlite.beforeStatement = () => undefined;
+  }
+
   return sqlite;
 }

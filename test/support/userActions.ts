@@ -3,12 +3,17 @@ import { setTimeout } from 'node:timers/promises';
 
 import { navigationRef } from '../../src/navigation/navigationRef';
 
-// The tab navigator updates its state 32 ms after each tab change.
-const TAB_TRANSITION_MS = 40;
+// The tab navigator updates its state one frame plus 32 ms after each tab change.
+const TAB_TRANSITION_MS = 80;
 
-/** Runs pending promises, then the promises and short timers that the resulting effects start. */
+/** Runs pending promises and zero-delay timers, then the ones that the resulting effects start. */
 export async function flushPromises() {
   await act(() => setTimeout(0));
+  await act(() => setTimeout(0));
+}
+
+export async function waitForTabTransition() {
+  await flushPromises();
   await act(() => setTimeout(TAB_TRANSITION_MS));
 }
 
@@ -27,8 +32,9 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
-export function selectTab(name) {
-  return pressControl('tab', name);
+export async function selectTab(name) {
+  await pressControl('tab', name);
+  await waitForTabTransition();
 }
 
 export async function enterText(label, text) {
