@@ -79,3 +79,9 @@ export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_COLORS, dar
 
 /** Opacity of a colour over `surface` that produces its tinted surface. */
 export const TINT_OPACITY: Record<ColorScheme, number> = { light: 0.1, dark: 0.16 };
+
+/** Replaces the blend where it is muddy (warning) or misses the 4.5:1 contrast ratio (accent). */
+export const TINT_OVERRIDES: Record<ColorScheme, Partial<Palette>> = {
+  light: { accent: '#FEEFE7', warning: '#FFF3D6' },
+  dark: {},
+};

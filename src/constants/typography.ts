@@ -21,5 +21,12 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** From this effective scale, layouts switch to their stacked or shortened form. */
+/** Large headings stop growing earlier, as in the systems' own apps, so that words stay whole. */
+export const VARIANT_MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.6,
+  display: 1.6,
+  heading: 1.7,
+};
+
+/** From this effective scale, labels switch to their shortened form. */
 export const LARGE_TEXT_SCALE = 1.25;

@@ -1,6 +1,7 @@
 import {
   PALETTES,
   TINT_OPACITY,
+  TINT_OVERRIDES,
   type ColorName,
   type ColorScheme,
   type Palette,
@@ -10,6 +11,7 @@ import {
   FONT_FAMILIES,
   LARGE_TEXT_SCALE,
   TEXT_VARIANTS,
+  VARIANT_MAX_SCALES,
   type FontWeight,
   type TextVariant,
 } from '../constants/typography';
@@ -43,11 +45,12 @@ export function createTheme(scheme: ColorScheme, appScale: number, systemScale: 
 
 export function getFontStyle(theme: Theme, variant: TextVariant, weight?: FontWeight): FontStyle {
   const metrics = TEXT_VARIANTS[variant];
+  const scale = Math.min(theme.textScale, VARIANT_MAX_SCALES[variant] ?? Infinity);
   return {
     fontFamily: FONT_FAMILIES[weight ?? metrics.weight],
-    fontSize: metrics.fontSize * theme.textScale,
-    lineHeight: Math.round(metrics.lineHeight * theme.textScale),
-    letterSpacing: metrics.letterSpacing * theme.textScale,
+    fontSize: metrics.fontSize * scale,
+    lineHeight: Math.round(metrics.lineHeight * scale),
+    letterSpacing: metrics.letterSpacing * scale,
   };
 }
 
@@ -59,5 +62,5 @@ export function getTintColor({ scheme, colors }: Theme, colorName: ColorName): s
     const blended = Math.round(background + (foreground - background) * TINT_OPACITY[scheme]);
     return blended.toString(16).padStart(2, '0');
   });
-  return `#${channels.join('')}`;
+  return TINT_OVERRIDES[scheme][colorName] ?? `#${channels.join('')}`;
 }
