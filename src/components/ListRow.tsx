@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '../constants/colors';
 import { SIZES, SPACING } from '../constants/layout';
+import { useIsStackedLayout } from '../hooks/useIsStackedLayout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -12,6 +13,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   titleColor?: ColorName;
   subtitle?: string | null;
   subtitleColor?: ColorName;
+  /** Decoration, which is left out when the text needs the width. */
   icon?: IconName;
   iconColor?: ColorName;
   /** A pressable row shows a chevron unless this is set; null shows nothing. */
@@ -29,10 +31,12 @@ export function ListRow({
   trailing,
   ...touchableProps
 }: ListRowProps): ReactNode {
+  const isStacked = useIsStackedLayout();
+  const isPressable = Boolean(touchableProps.onPress);
   const content = (
     <>
-      {icon && <Icon name={icon} color={iconColor} />}
-      <View style={styles.texts}>
+      {icon && !isStacked && <Icon name={icon} color={iconColor} />}
+      <View accessible={!isPressable} style={styles.texts}>
         <AppText color={titleColor}>{title}</AppText>
         {subtitle ? (
           <AppText variant="caption" color={subtitleColor}>
@@ -43,7 +47,7 @@ export function ListRow({
     </>
   );
 
-  if (!touchableProps.onPress) {
+  if (!isPressable) {
     return (
       <View style={styles.row}>
         {content}

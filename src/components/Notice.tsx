@@ -5,6 +5,7 @@ import type { ColorName } from '../constants/colors';
 import { RADIUS, SPACING } from '../constants/layout';
 import { getTintColor } from '../domain/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsStackedLayout } from '../hooks/useIsStackedLayout';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -17,24 +18,50 @@ const TONES = {
   danger: { color: 'danger', icon: 'alert-circle' },
 } as const satisfies Record<string, { color: ColorName; icon: IconName }>;
 
+interface NoticeAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface NoticeProps {
   tone: keyof typeof TONES;
   title: string;
   message?: string | null;
   icon?: IconName;
-  action?: { label: string; onPress: () => void };
+  action?: NoticeAction;
+  /** Drawn after `action`. */
+  secondaryAction?: NoticeAction;
+}
+
+function ActionButton({ label, color, onPress }: NoticeAction & { color: ColorName }): ReactNode {
+  return (
+    <Touchable aria-label={label} style={styles.action} onPress={onPress}>
+      <AppText variant="label" color={color} style={styles.actionLabel}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
 }
 
 /** A tinted inline message, which the screen reader announces when it appears. */
-export function Notice({ tone, title, message, icon, action }: NoticeProps): ReactNode {
+export function Notice({
+  tone,
+  title,
+  message,
+  icon,
+  action,
+  secondaryAction,
+}: NoticeProps): ReactNode {
   const theme = useTheme();
+  const isStacked = useIsStackedLayout();
   const { color, icon: toneIcon } = TONES[tone];
+  const backgroundColor = getTintColor(theme, color);
   useAnnouncement(message ? `${title}. ${message}` : title);
 
   return (
-    <View style={[styles.notice, { backgroundColor: getTintColor(theme, color) }]}>
+    <View style={[styles.notice, !isStacked && styles.row, { backgroundColor }]}>
       <Icon name={icon ?? toneIcon} color={color} />
-      <View style={styles.texts}>
+      <View style={!isStacked && styles.rowTexts}>
         <AppText role="alert" variant="label" weight="bold" color={color}>
           {title}
         </AppText>
@@ -44,11 +71,10 @@ export function Notice({ tone, title, message, icon, action }: NoticeProps): Rea
           </AppText>
         ) : null}
         {action && (
-          <Touchable aria-label={action.label} style={styles.action} onPress={action.onPress}>
-            <AppText variant="label" color={color} style={styles.actionLabel}>
-              {action.label}
-            </AppText>
-          </Touchable>
+          <View style={styles.actions}>
+            <ActionButton {...action} color={color} />
+            {secondaryAction && <ActionButton {...secondaryAction} color={color} />}
+          </View>
         )}
       </View>
     </View>
@@ -56,13 +82,15 @@ export function Notice({ tone, title, message, icon, action }: NoticeProps): Rea
 }
 
 const styles = StyleSheet.create({
-  notice: {
+  notice: { gap: SPACING.xs, padding: SPACING.md + SPACING.xxs, borderRadius: RADIUS.control },
+  row: { flexDirection: 'row', gap: SPACING.sm + SPACING.xxs },
+  rowTexts: { flex: 1 },
+  actions: {
     flexDirection: 'row',
-    gap: SPACING.sm + SPACING.xxs,
-    padding: SPACING.md + SPACING.xxs,
-    borderRadius: RADIUS.control,
+    flexWrap: 'wrap',
+    columnGap: SPACING.xl,
+    marginBottom: -SPACING.sm,
   },
-  texts: { flex: 1 },
-  action: { alignSelf: 'flex-start', justifyContent: 'center', marginBottom: -SPACING.sm },
+  action: { maxWidth: '100%', justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -5,6 +5,7 @@ import { CATEGORY_LABELS } from '../constants/categories';
 import { SPACING } from '../constants/layout';
 import { hasActiveReminder, type Place } from '../domain/place';
 import { useDistanceLabel } from '../hooks/useDistanceLabel';
+import { useIsStackedLayout } from '../hooks/useIsStackedLayout';
 import { AppText } from './AppText';
 import { CategoryLine } from './CategoryLine';
 import { Icon } from './Icon';
@@ -34,37 +35,59 @@ function describeRow(place: Place, distanceLabel: string | null, thirdLine: stri
 /** A saved place, which a screen reader speaks as one sentence. Pressable when it has `onPress`. */
 export function PlaceRow({ place, detail, trailing, ...touchableProps }: PlaceRowProps): ReactNode {
   const distanceLabel = useDistanceLabel(place);
+  const isStacked = useIsStackedLayout();
   const thirdLine = detail ?? place.address;
   const Container = touchableProps.onPress ? Touchable : View;
+
+  const name = (
+    <AppText weight="semibold" style={styles.name}>
+      {place.name}
+    </AppText>
+  );
+  const accessories = (
+    <>
+      {place.visited && <Icon name="checkmark-circle" size="lg" color="success" isFixedSize />}
+      {trailing}
+    </>
+  );
 
   return (
     <Container
       accessible
       aria-label={describeRow(place, distanceLabel, thirdLine)}
       {...touchableProps}
-      style={styles.row}
+      style={styles.container}
     >
-      <PlaceThumbnail place={place} />
-      <View style={styles.texts}>
-        <AppText weight="semibold">{place.name}</AppText>
-        <CategoryLine
-          category={place.category}
-          details={[distanceLabel]}
-          hasReminder={hasActiveReminder(place)}
-        />
-        {thirdLine ? (
-          <AppText variant="caption" color="textMuted">
-            {thirdLine}
-          </AppText>
-        ) : null}
+      {isStacked && (
+        <View style={styles.row}>
+          {name}
+          {accessories}
+        </View>
+      )}
+      <View style={styles.row}>
+        <PlaceThumbnail place={place} />
+        <View style={styles.texts}>
+          {!isStacked && name}
+          <CategoryLine
+            category={place.category}
+            details={[distanceLabel]}
+            hasReminder={hasActiveReminder(place)}
+          />
+          {thirdLine ? (
+            <AppText variant="caption" color="textMuted">
+              {thirdLine}
+            </AppText>
+          ) : null}
+        </View>
+        {!isStacked && accessories}
       </View>
-      {place.visited && <Icon name="checkmark-circle" size="lg" color="success" isFixedSize />}
-      {trailing}
     </Container>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  container: { gap: SPACING.sm, padding: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  name: { flexGrow: 1 },
   texts: { flex: 1, gap: SPACING.xxs },
 });

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../constants/layout';
+import { useIsStackedLayout } from '../hooks/useIsStackedLayout';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldFrame, type FieldVariant } from './FieldFrame';
 import { Icon } from './Icon';
@@ -22,9 +23,10 @@ export function SearchField({
   ...inputProps
 }: SearchFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  const isStacked = useIsStackedLayout();
   return (
     <FieldFrame variant={variant} isFocused={isFocused}>
-      <Icon name="search-outline" color="textMuted" />
+      {!isStacked && <Icon name="search-outline" color="textMuted" />}
       <AppTextInput
         role="searchbox"
         aria-label={label}
@@ -32,7 +34,7 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         {...inputProps}
-        style={styles.input}
+        style={!isStacked && styles.besideIcon}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />
@@ -51,6 +53,6 @@ export function SearchField({
 }
 
 const styles = StyleSheet.create({
-  input: { marginLeft: SPACING.sm },
+  besideIcon: { marginLeft: SPACING.sm },
   clearButton: { alignItems: 'center', justifyContent: 'center' },
 });

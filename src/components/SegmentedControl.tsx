@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { RADIUS, SHADOWS, SPACING } from '../constants/layout';
 import { createStylesHook } from '../hooks/useTheme';
 import { AppText } from './AppText';
+import { TabList } from './TabList';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
@@ -24,8 +25,9 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const isTabList = segmentRole === 'tab';
+  const Container = isTabList ? TabList : View;
   return (
-    <View role={isTabList ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+    <Container role={isTabList ? undefined : 'radiogroup'} aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -46,7 +48,7 @@ export function SegmentedControl<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </Container>
   );
 }
 
@@ -61,7 +63,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.inner,
   },
   selected: { backgroundColor: colors.surface, boxShadow: SHADOWS.raised },

@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/layout';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldError } from './FieldError';
 import { FieldFrame } from './FieldFrame';
-import { Section } from './Section';
 
 interface TextFieldProps extends Omit<AppTextInputProps, 'onFocus'> {
   label: string;
@@ -29,10 +28,14 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Section title={label}>
+    <View style={styles.field}>
+      <AppText variant="label" color="textMuted" style={styles.caption}>
+        {label}
+      </AppText>
       <FieldFrame isFocused={isFocused} isInvalid={isInvalid || Boolean(error)}>
         <AppTextInput
           aria-label={label}
+          accessibilityHint={error ?? hint ?? undefined}
           {...inputProps}
           style={[styles.input, style]}
           onFocus={() => setIsFocused(true)}
@@ -45,15 +48,16 @@ export function TextField({
       </FieldFrame>
       {error ? <FieldError message={error} /> : null}
       {hint ? (
-        <AppText variant="caption" color="textMuted" style={styles.hint}>
+        <AppText variant="caption" color="textMuted" style={styles.caption}>
           {hint}
         </AppText>
       ) : null}
-    </Section>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: SPACING.sm },
   input: { marginRight: SPACING.sm },
-  hint: { paddingHorizontal: SPACING.xxs },
+  caption: { paddingHorizontal: SPACING.xxs },
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
+import { TabList } from '../components/TabList';
 import { Touchable } from '../components/Touchable';
 import { BORDER_WIDTH, CONTENT_COLUMN, ICON_SIZES, SPACING } from '../constants/layout';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
@@ -25,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <TabList style={styles.tabs}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
           const icon = TAB_ICONS[route.name as keyof TabParams];
@@ -51,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             </Touchable>
           );
         })}
-      </View>
+      </TabList>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BORDER_WIDTH, RADIUS, SCREEN_MARGIN, SIZES, SPACING } from '../../constants/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { Overlay } from './Overlay';
@@ -18,13 +19,14 @@ interface DialogProps {
 export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isStacked = useIsStackedLayout();
   useAnnouncement(title);
   return (
     <Overlay label={title} onClose={onClose}>
       <View style={[styles.centering, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <ScrollView
           style={styles.card}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, isStacked && styles.narrowPadding]}
           alwaysBounceVertical={false}
         >
           <AppText role="heading" variant="heading">
@@ -55,4 +57,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   content: { gap: SPACING.lg, padding: SPACING.xxl },
+  narrowPadding: { padding: SPACING.lg },
 }));

@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
@@ -21,11 +21,12 @@ interface OverlayProps {
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const { colors } = useTheme();
   const registerOverlay = useAppStore('overlay', (state) => state.registerOverlay);
+  const handleClose = useEffectEvent(onClose);
   useBackButton(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
-    return registerOverlay();
+    return registerOverlay(() => handleClose());
   }, [registerOverlay]);
 
   return (

@@ -5,11 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { useTheme } from '../../hooks/useTheme';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { ToastCard, type ToastCardProps } from './ToastCard';
 
-// Clears the tab bar and the add button.
+// Clears the add button and the tab bar, which grows with the text.
 const TOAST_BOTTOM_OFFSET = 148;
+const LARGE_TEXT_TOAST_BOTTOM_OFFSET = 170;
 
 function renderToast(props: ToastCardProps): ReactNode {
   return <ToastCard {...props} />;
@@ -21,6 +23,7 @@ const TOAST_RENDERERS = { success: renderToast, error: renderToast };
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const hasOverlay = useAppStore('overlay', (state) => state.overlayCount > 0);
   const insets = useSafeAreaInsets();
+  const toastOffset = useTheme().isLargeText ? LARGE_TEXT_TOAST_BOTTOM_OFFSET : TOAST_BOTTOM_OFFSET;
   return (
     <View style={styles.layer}>
       <PortalProvider>
@@ -32,7 +35,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
       <Toast
         config={TOAST_RENDERERS}
         position="bottom"
-        bottomOffset={insets.bottom + TOAST_BOTTOM_OFFSET}
+        bottomOffset={insets.bottom + toastOffset}
       />
     </View>
   );

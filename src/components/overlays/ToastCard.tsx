@@ -12,6 +12,7 @@ import {
 } from '../../constants/layout';
 import type { ToastAction } from '../../hooks/toast';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -28,6 +29,7 @@ export function ToastCard({
   hide,
 }: ToastCardProps): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const isError = type === 'error';
   useAnnouncement(isVisible ? [title, message].filter(Boolean).join('. ') : null);
   if (!title) return null;
@@ -35,11 +37,13 @@ export function ToastCard({
   // A hidden toast stays mounted off screen.
   return (
     <View aria-hidden={!isVisible} style={styles.margin}>
-      <View style={styles.card}>
-        <Icon
-          name={isError ? 'alert-circle' : 'checkmark-circle'}
-          color={isError ? 'danger' : 'success'}
-        />
+      <View style={[styles.card, isStacked && styles.stacked]}>
+        {!isStacked && (
+          <Icon
+            name={isError ? 'alert-circle' : 'checkmark-circle'}
+            color={isError ? 'danger' : 'success'}
+          />
+        )}
         <View style={styles.texts}>
           <AppText role="alert" variant="label">
             {title}
@@ -72,7 +76,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     minHeight: SIZES.control,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.control,
@@ -81,6 +85,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },
-  texts: { flex: 1, paddingVertical: SPACING.md },
-  action: { marginHorizontal: -SPACING.md },
+  stacked: { flexWrap: 'wrap' },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
+  action: { marginLeft: 'auto', marginRight: -SPACING.md },
 }));

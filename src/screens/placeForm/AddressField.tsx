@@ -13,6 +13,9 @@ export function AddressField(): ReactNode {
       icon="home-outline"
       label="Address"
       autoCapitalize="words"
+      enterKeyHint="done"
+      multiline
+      submitBehavior="blurAndSubmit"
       value={value ?? ''}
       onChangeText={(text) => onChange(text || null)}
     />

@@ -5,6 +5,7 @@ import { AppTextInput, type AppTextInputProps } from '../../components/AppTextIn
 import { FieldError } from '../../components/FieldError';
 import { Icon, type IconName } from '../../components/Icon';
 import { SIZES, SPACING } from '../../constants/layout';
+import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 
 interface InputRowProps extends Omit<AppTextInputProps, 'onFocus' | 'onBlur'> {
   icon: IconName;
@@ -15,10 +16,11 @@ interface InputRowProps extends Omit<AppTextInputProps, 'onFocus' | 'onBlur'> {
 /** An input that is a row of a `RowGroup`. */
 export function InputRow({ icon, label, error, ...inputProps }: InputRowProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  const isStacked = useIsStackedLayout();
   return (
     <View style={[styles.container, error ? styles.withError : null]}>
       <View style={styles.row}>
-        <Icon name={icon} color={isFocused ? 'accent' : 'textMuted'} />
+        {!isStacked && <Icon name={icon} color={isFocused ? 'accent' : 'textMuted'} />}
         <AppTextInput
           aria-label={label}
           placeholder={label}

@@ -16,6 +16,9 @@ export function NameField(): ReactNode {
       placeholder="Place name"
       autoCapitalize="words"
       enterKeyHint="done"
+      // A long name wraps, and Return still closes the keyboard.
+      multiline
+      submitBehavior="blurAndSubmit"
       value={value}
       error={fieldState.error?.message}
       onChangeText={onChange}

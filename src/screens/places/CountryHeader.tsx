@@ -17,21 +17,21 @@ interface CountryHeaderProps {
   onPress: () => void;
 }
 
+/** Its role is heading, not button, so that screen readers can step from country to country. */
 export function CountryHeader({ section, isStickyCopy, onPress }: CountryHeaderProps): ReactNode {
   const styles = useStyles();
   const { flag, name } = section.country ?? UNKNOWN_COUNTRY;
   return (
     <View aria-hidden={isStickyCopy} style={styles.background}>
       <Touchable
+        role="heading"
         aria-label={`${name}, ${formatCount(section.placeCount, 'place')}`}
         accessibilityHint="Opens the list of countries"
         style={styles.header}
         onPress={onPress}
       >
         <AppText variant="section">{flag}</AppText>
-        <AppText role="heading" variant="section">
-          {name}
-        </AppText>
+        <AppText variant="section">{name}</AppText>
         <Icon name="chevron-down" size="xs" color="textMuted" />
         <AppText variant="caption" weight="medium" color="textMuted" style={styles.count}>
           {formatInteger(section.placeCount)}

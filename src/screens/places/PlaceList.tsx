@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -36,6 +37,7 @@ export function PlaceList(): ReactNode {
   const { textScale } = useTheme();
   const isHeaderFixed = useSafeAreaFrame().height >= FIXED_HEADER_MIN_HEIGHT * textScale;
 
+  useScrollToTop(listRef);
   useEffect(
     () => stores.filter.subscribe(() => listRef.current?.scrollToTop({ animated: false })),
     [stores],
