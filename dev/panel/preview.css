@@ -11,6 +11,11 @@
   flex-direction: column;
 }
 
+/* A multiline input grows with its text, as on a phone. */
+.phone textarea {
+  field-sizing: content;
+}
+
 .with-panel {
   align-items: center;
   justify-content: center;

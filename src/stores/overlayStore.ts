@@ -19,7 +19,7 @@ export interface OverlayState {
   overlayCount: number;
   confirmation: PendingConfirmation | null;
   /** Counts an overlay until the returned function is called. */
-  registerOverlay(onClose?: () => void): () => void;
+  registerOverlay(onClose: () => void): () => void;
   /** Closes every open dialog and sheet, as its own Close button would. */
   closeOverlays(): void;
   /** Shows a dialog and resolves to whether the user confirmed. */
@@ -36,7 +36,7 @@ export function createOverlayStore(): StoreApi<OverlayState> {
     closeOverlays: closeRequests.emit,
 
     registerOverlay(onClose) {
-      const unsubscribe = closeRequests.subscribe(() => onClose?.());
+      const unsubscribe = closeRequests.subscribe(onClose);
       set({ overlayCount: get().overlayCount + 1 });
       return () => {
         unsubscribe();

@@ -18,7 +18,7 @@ test('a place added offline appears under its country with its category icon', a
   await pressButton('Save');
   await pressButton('Back');
 
-  expect(screen.getByRole('button', { name: 'Singapore, 1 place' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Singapore, 1 place' })).toBeOnTheScreen();
   const row = within(queryPlaceRow('Harbor Noodle Bar'));
   expect(row.UNSAFE_queryAllByProps({ name: 'restaurant' })).not.toHaveLength(0);
 });
