@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createPlace } from '../support/factories';
 import { createRotatedJpegWithGps, readImageMetadata, readPixelColor } from '../support/images';
-import { findImageUri, pickImage } from '../support/photoActions';
+import { pickImage, saveAndFindThumbnailUri } from '../support/photoActions';
 import { renderApp } from '../support/renderApp';
 import { openPlace, pressButton, queryPlaceRow } from '../support/userActions';
 
@@ -11,13 +11,12 @@ async function attachLargePhoto() {
   await openPlace('Night Owl');
   await pressButton('Edit');
   await pickImage(device, await createRotatedJpegWithGps());
-  await pressButton('Save');
-  await pressButton('Back');
+  const thumbnailUri = await saveAndFindThumbnailUri('Night Owl');
 
   const [place] = await services.placeRepository.getPlaces();
   return {
     photoBytes: await services.photoFiles.readPhoto(place.photoId),
-    thumbnailBytes: device.fileStorage.readUri(await findImageUri('Thumbnail of Night Owl')),
+    thumbnailBytes: device.fileStorage.readUri(thumbnailUri),
   };
 }
 

@@ -16,3 +16,10 @@ export async function pickImage(device, bytes?: Uint8Array) {
 export function findImageUri(label: string) {
   return waitFor(() => screen.getByLabelText(label).props.source[0].uri, WAIT_OPTIONS);
 }
+
+/** Saves the form, returns to the list and waits for the place's thumbnail. */
+export async function saveAndFindThumbnailUri(placeName: string) {
+  await pressButton('Save');
+  await pressButton('Back');
+  return findImageUri(`Thumbnail of ${placeName}`);
+}

@@ -3,7 +3,11 @@ import { randomUUID } from 'node:crypto';
 
 import { createPhoto, createPlace } from '../../../test/support/factories';
 import { createJpeg } from '../../../test/support/images';
-import { findImageUri, pickImage } from '../../../test/support/photoActions';
+import {
+  findImageUri,
+  pickImage,
+  saveAndFindThumbnailUri,
+} from '../../../test/support/photoActions';
 import { createTestDevice, renderApp } from '../../../test/support/renderApp';
 import {
   enterText,
@@ -67,7 +71,7 @@ test('saving a replacement keeps only the new photo', async () => {
   await replacePhoto(device, await createJpeg());
   const previewUri = await findImageUri('Attached photo');
 
-  await pressButton('Save');
+  await saveAndFindThumbnailUri('Night Owl');
 
   const { photoId } = await getSavedPlace();
   expect(previewUri).toContain(photoId);
@@ -220,7 +224,7 @@ describe('after Android destroyed the app behind the camera', () => {
     await pressButton('Replace photo');
     const previewUri = await takePhotoAndRestart(app);
 
-    await pressButton('Save');
+    await saveAndFindThumbnailUri('Night Owl');
 
     const { note, photoId } = await app.getSavedPlace();
     expect(note).toBe('Go late');
