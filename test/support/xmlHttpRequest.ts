@@ -1,6 +1,7 @@
 import { Buffer } from 'node:buffer';
 import http from 'node:http';
 import { URL } from 'node:url';
+import { gunzipSync } from 'node:zlib';
 
 const LOOPBACK_HOSTNAME = '127.0.0.1';
 
@@ -89,7 +90,7 @@ class NodeXmlHttpRequest {
       return;
     }
     this.nodeRequest = http
-      .request(url, { method, headers, agent: false })
+      .request(url, { method, headers: { ...headers, 'accept-encoding': 'gzip' }, agent: false })
       .on('response', (response) => this.receiveResponse(url, response))
       .on('error', (error) => this.failWithMessage(error.message))
       .end(body);
@@ -111,7 +112,9 @@ class NodeXmlHttpRequest {
         this.status = statusCode;
         this.responseURL = url;
         this.responseHeaders = headers;
-        this.responseBody = Buffer.concat(chunks);
+        const body = Buffer.concat(chunks);
+        const isCompressed = headers['content-encoding'] === 'gzip' && body.length > 0;
+        this.responseBody = isCompressed ? gunzipSync(body) : body;
         this.onloadend();
       });
   }
