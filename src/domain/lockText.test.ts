@@ -10,7 +10,7 @@ describe('describeLockSetting', () => {
     [['faceId'], 'Face ID or passcode'],
     [['touchId'], 'Touch ID or passcode'],
     [['fingerprint'], 'Fingerprint or passcode'],
-    [['fingerprint', 'face'], 'Fingerprint, face recognition or passcode'],
+    [['fingerprint', 'face'], 'Fingerprint, face unlock or passcode'],
     [[], 'Biometrics or passcode'],
   ])('names the methods %j', (methods, expectedHint) => {
     expect(describeLockSetting(false, { ...ENROLLED, methods }).hint).toBe(expectedHint);
@@ -45,7 +45,7 @@ describe('getUnlockMessage', () => {
   test.each([
     [null, 'Use Face ID or your passcode to see your places.'],
     ['cancelled', 'Use Face ID or your passcode to see your places.'],
-    ['failed', 'That didn’t work. Try again, or use your passcode.'],
+    ['failed', 'That didn’t work.\nTry again, or use your passcode.'],
     ['lockout', 'Too many attempts. Wait a moment, then use your passcode.'],
   ])('describes lastResult=%s', (lastResult, expectedMessage) => {
     expect(getUnlockMessage(lastResult, ENROLLED)).toBe(expectedMessage);

@@ -9,7 +9,7 @@ const METHOD_NAMES: Record<BiometricMethod, string> = {
   faceId: 'Face ID',
   touchId: 'Touch ID',
   fingerprint: 'fingerprint',
-  face: 'face recognition',
+  face: 'face unlock',
   iris: 'iris scan',
 };
 
@@ -62,7 +62,7 @@ export function getUnlockMessage(
 ): string {
   if (lastResult === 'lockout') return 'Too many attempts. Wait a moment, then use your passcode.';
   if (lastResult === 'failed' || lastResult === 'unavailable') {
-    return 'That didn’t work. Try again, or use your passcode.';
+    return 'That didn’t work.\nTry again, or use your passcode.';
   }
   const methodNames = capabilities.isEnrolled ? getMethodNames(capabilities) : [];
   return `Use ${joinAlternatives([...methodNames, 'your passcode'])} to see your places.`;

@@ -68,7 +68,7 @@ describe('while locked', () => {
 
     expect(getAccessibleTexts()).toEqual([
       'Someplace is locked',
-      'That didn’t work. Try again, or use your passcode.',
+      'That didn’t work.\nTry again, or use your passcode.',
       'Retry',
     ]);
   });

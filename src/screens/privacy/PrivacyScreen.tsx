@@ -17,7 +17,7 @@ export function PrivacyScreen(): ReactNode {
         <StatusView
           icon="shield-checkmark"
           title="Your places are yours"
-          message="No account, no tracking and no ads. The developer collects nothing."
+          message={'No account, no tracking and no ads.\nThe developer collects nothing.'}
         />
         {PRIVACY_SECTIONS.map((section) => (
           <Section key={section.title} title={section.title}>

@@ -48,8 +48,8 @@ export const PRIVACY_SECTIONS: { title: string; topics: PrivacyTopic[] }[] = [
       },
       {
         icon: 'share-outline',
-        title: 'When you share, export or open in maps',
-        text: 'The app you pick receives what you send it.',
+        title: 'When you share or export',
+        text: 'The app you pick receives what you send it. So does your maps app when you open a place in it.',
       },
     ],
   },
@@ -57,12 +57,12 @@ export const PRIVACY_SECTIONS: { title: string; topics: PrivacyTopic[] }[] = [
     title: 'What your phone does',
     topics: [
       {
-        icon: 'logo-apple',
+        icon: 'archive-outline',
         title: 'On iPhone and iPad',
         text: 'The device’s own backup, to iCloud or a computer, includes your places and photos.',
       },
       {
-        icon: 'logo-android',
+        icon: 'navigate-outline',
         title: 'On Android',
         text: 'Nearby reminders use your phone’s Google Play services, which receive the coordinates to watch, but no names or notes. Cloud backup is off for Someplace.',
       },
