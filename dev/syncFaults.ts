@@ -1,6 +1,4 @@
 /** The dev panel selects a fault of the preview's WebDAV server by sending its name here. */
 export const SYNC_FAULT_PATH = '/fault';
 
-export const SYNC_FAULTS = ['none', '401', '412', '413', '507', 'timeout'] as const;
-
-export type SyncFault = (typeof SYNC_FAULTS)[number];
+export const SYNC_FAULTS = ['none', '401', '412', '413', '507', 'timeout'];

@@ -10,16 +10,21 @@ export interface SyncAccount {
   password: string;
 }
 
+function findUrlError(text: string): string | null {
+  if (text.trim() === '') return 'Enter your server’s WebDAV address.';
+  const url = normalizeServerUrl(text);
+  if (url === null) return 'This isn’t a web address. Check it for typos.';
+  if (getTransportSecurity(url) !== 'publicCleartext') return null;
+  return 'Use https://. Over http://, others could read your password and places.';
+}
+
 const urlSchema = z
   .string()
-  .trim()
-  .min(1, { message: 'Enter your server’s WebDAV address.', abort: true })
-  .transform(normalizeServerUrl)
-  .pipe(z.string('Enter an address like https://cloud.example.org/dav/places.'))
-  .refine(
-    (url) => getTransportSecurity(url) !== 'publicCleartext',
-    'Use https://. Over http://, others could read your password and places.',
-  );
+  .superRefine((text, context) => {
+    const message = findUrlError(text);
+    if (message) context.addIssue({ code: 'custom', message });
+  })
+  .overwrite((text) => normalizeServerUrl(text) ?? text);
 
 const usernameSchema = z
   .string()
@@ -34,8 +39,11 @@ export function buildSyncAccountSchema(
 ): z.ZodType<SyncAccount, SyncAccount> {
   return z
     .object({ url: urlSchema, username: usernameSchema, password: z.string() })
-    .refine(({ url, password }) => password !== '' || hasSameOrigin(url, savedUrl), {
-      path: ['password'],
-      message: 'Enter the app password for this server.',
-    });
+    .refine(
+      ({ url, password }) => password !== '' || hasSameOrigin(normalizeServerUrl(url), savedUrl),
+      {
+        path: ['password'],
+        message: 'Enter the app password for this server.',
+      },
+    );
 }

@@ -1,0 +1,79 @@
+import { useRef, type ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Screen } from '../../components/Screen';
+import { ScreenContent } from '../../components/ScreenContent';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import type { SyncAccount } from '../../domain/sync/syncAccount';
+import { isCredentialError } from '../../domain/sync/syncError';
+import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { AccountFields } from './AccountFields';
+import { LastSyncRow } from './LastSyncRow';
+import { SyncNotice } from './SyncNotice';
+import { useSyncForm } from './useSyncForm';
+
+export function SyncScreen(): ReactNode {
+  const { form, connectionTest, testConnection, connectAndSync, confirmAndDisconnect } =
+    useSyncForm();
+  const summary = useSyncSummary();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  const status = connectionTest ?? summary;
+  const isTesting = status.state === 'testing';
+  const isConnecting = status.state === 'connecting';
+
+  function submitForm(action: (account: SyncAccount) => Promise<void>): Promise<void> {
+    return form.handleSubmit((account) => {
+      // The result appears in the notice at the top.
+      Keyboard.dismiss();
+      scrollViewRef.current?.scrollTo({ y: 0 });
+      void action(account);
+    })();
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Sync" />
+      <ScreenContent ref={scrollViewRef}>
+        <SyncNotice status={status} />
+        <FormProvider {...form}>
+          <AccountFields
+            isReadOnly={isTesting || isConnecting}
+            isPasswordRejected={status.state === 'failed' && isCredentialError(status.errorCode)}
+          />
+        </FormProvider>
+        <ButtonRow>
+          <Button
+            label="Test connection"
+            variant="outlined"
+            isBusy={isTesting}
+            disabled={isConnecting}
+            onPress={() => submitForm(testConnection)}
+          />
+          <Button
+            label="Sync now"
+            icon="sync"
+            isBusy={isConnecting || summary.state === 'syncing'}
+            disabled={isTesting}
+            onPress={() => submitForm(connectAndSync)}
+          />
+        </ButtonRow>
+        {summary.state !== 'notConnected' && (
+          <>
+            <LastSyncRow />
+            <Button
+              label="Disconnect"
+              variant="textDanger"
+              disabled={isTesting || isConnecting}
+              onPress={confirmAndDisconnect}
+            />
+          </>
+        )}
+      </ScreenContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+export const CLEARTEXT_CONFIRMATION = {
+  title: 'Connect without encryption?',
+  message:
+    'Others on this network could read your password and places. On another Wi-Fi this address may be a stranger’s, so Someplace will sync only when you tap Sync now.',
+  confirmLabel: 'Connect',
+};
+
+export const DISCARD_CONFIRMATION = {
+  title: 'Discard your changes?',
+  message: 'These server details are saved only when you tap Sync now.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+export const DISCONNECT_CONFIRMATION = {
+  title: 'Disconnect from this server?',
+  message:
+    'Your places and photos stay on this phone and on the server. The app password is removed from this phone.',
+  confirmLabel: 'Disconnect',
+  isDestructive: true,
+};
