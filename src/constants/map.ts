@@ -1,6 +1,6 @@
 import type { ColorScheme } from './colors';
 
-export const MAP_ZOOM = { country: 4, region: 9, city: 11, neighborhood: 14, max: 18 } as const;
+export const MAP_ZOOM = { country: 4, region: 7.5, city: 11, neighborhood: 14, max: 18 } as const;
 
 /** The highest zoom level in the tile file. MapLibre magnifies those tiles beyond it. */
 export const BASEMAP_MAX_ZOOM = 8;

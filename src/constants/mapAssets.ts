@@ -2,6 +2,7 @@ import type { Category } from './categories';
 
 export type MapImageName = Category | `${Category}-visited` | 'cluster' | 'city' | 'grid';
 
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- Expo's asset list lacks .mbtiles.
 export const MAP_TILES_ASSET: number = require('../../assets/map/world.mbtiles');
 export const MAP_GLYPHS_ASSET: number = require('../../assets/map/glyphs.zip');
 

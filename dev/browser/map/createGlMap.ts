@@ -89,6 +89,7 @@ export function createGlMap(container: HTMLElement, getProps: () => MapViewProps
   Object.assign(map.getCanvas(), { tabIndex: -1, ariaHidden: 'true' });
   Object.assign(map.getCanvas().style, {
     position: 'absolute',
+    inset: 0,
     outline: 'none',
     touchAction: 'none',
   });

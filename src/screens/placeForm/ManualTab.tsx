@@ -8,6 +8,7 @@ import { CoordinatesField } from './CoordinatesField';
 import { CountryField } from './CountryField';
 import { MyLocationRow } from './MyLocationRow';
 import { NameField } from './NameField';
+import { PinField } from './PinField';
 
 export function ManualTab(): ReactNode {
   return (
@@ -16,6 +17,7 @@ export function ManualTab(): ReactNode {
       <CategoryField />
       <Section title="Where (optional)">
         <RowGroup>
+          <PinField />
           <CoordinatesField />
           <MyLocationRow />
           <AddressField />

@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { SIZES, SPACING } from '../../constants/layout';
 import { formatCountry, getCountry } from '../../domain/country';
 import { usePlaceFormContext } from './formValues';
+import { PinField } from './PinField';
 
 export function SelectedResult({ onChange }: { onChange: () => void }): ReactNode {
   const { control } = usePlaceFormContext();
@@ -32,6 +33,7 @@ export function SelectedResult({ onChange }: { onChange: () => void }): ReactNod
           ) : null}
         </View>
       </View>
+      <PinField />
       <ListRow
         icon="search-outline"
         iconColor="accent"

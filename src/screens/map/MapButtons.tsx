@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+
+import { IconButton } from '../../components/IconButton';
+import { LocateButton } from '../../components/map/LocateButton';
+import { MapControls } from '../../components/map/MapControls';
+import type { LocatedPlace } from '../../domain/map/features';
+import { showToast } from '../../hooks/toast';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useTheme } from '../../hooks/useTheme';
+import type { MapCameraControls } from './useMapCamera';
+
+interface MapButtonsProps {
+  places: LocatedPlace[];
+  camera: MapCameraControls;
+  onAddPlace: () => void;
+}
+
+export function MapButtons({ places, camera, onAddPlace }: MapButtonsProps): ReactNode {
+  const { colors } = useTheme();
+  const showVisited = useAppStore('filter', (state) => state.filter.showVisited);
+  const updateFilter = useAppStore('filter', (state) => state.updateFilter);
+  const isPermissionGranted = useAppStore('position', (state) => state.isPermissionGranted);
+
+  function toggleVisited(): void {
+    updateFilter({ showVisited: !showVisited });
+    // The button has no text, and the affected pins may be out of view.
+    showToast(showVisited ? 'Visited places hidden' : 'Visited places shown');
+  }
+
+  return (
+    <MapControls cameraStore={camera.cameraStore}>
+      <IconButton
+        role="switch"
+        aria-checked={showVisited}
+        icon={showVisited ? 'checkmark-circle' : 'checkmark-circle-outline'}
+        label="Show visited"
+        variant="floating"
+        color={showVisited ? 'success' : 'textMuted'}
+        onPress={toggleVisited}
+      />
+      {places.length > 0 && (
+        <IconButton
+          icon="scan-outline"
+          label="Fit all pins"
+          variant="floating"
+          onPress={() => camera.fitTargets(places)}
+        />
+      )}
+      {isPermissionGranted && (
+        <LocateButton label="My location" onLocate={(position) => camera.fitTargets([position])} />
+      )}
+      <IconButton
+        icon="add"
+        label="Add a place"
+        variant="floating"
+        color="onAccent"
+        style={{ backgroundColor: colors.accent }}
+        onPress={onAddPlace}
+      />
+    </MapControls>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { MapCard } from '../../components/map/MapCard';
+import { PlaceRow } from '../../components/PlaceRow';
+import { BORDER_WIDTH, SPACING } from '../../constants/layout';
+import type { LocatedPlace } from '../../domain/map/features';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { createStylesHook } from '../../hooks/useTheme';
+import type { MapSelection } from './useMapSelection';
+
+interface PlaceCalloutProps {
+  place: LocatedPlace;
+  selection: MapSelection;
+}
+
+/** The selected place, with a pager when other places share its spot. */
+export function PlaceCallout({ place, selection }: PlaceCalloutProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { spotPlaces, selectPlace } = selection;
+  const index = spotPlaces.indexOf(place);
+  useAnnouncement(place.name);
+
+  function selectNeighbor(offset: number): void {
+    selectPlace(spotPlaces.at((index + offset) % spotPlaces.length) ?? null);
+  }
+
+  return (
+    <MapCard>
+      <PlaceRow
+        place={place}
+        trailing={<Icon name="chevron-forward" color="textMuted" isFixedSize />}
+        onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
+      />
+      {spotPlaces.length > 1 && (
+        <View style={styles.pager}>
+          <IconButton
+            icon="arrow-back"
+            label="Previous place here"
+            color="accent"
+            onPress={() => selectNeighbor(-1)}
+          />
+          <AppText variant="label" color="textMuted" align="center">
+            {index + 1} of {spotPlaces.length} here
+          </AppText>
+          <IconButton
+            icon="arrow-forward"
+            label="Next place here"
+            color="accent"
+            onPress={() => selectNeighbor(1)}
+          />
+        </View>
+      )}
+    </MapCard>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  pager: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.xs,
+    borderTopWidth: BORDER_WIDTH,
+    borderTopColor: colors.border,
+  },
+}));

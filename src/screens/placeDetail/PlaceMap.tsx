@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { RowGroup } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { MiniMap } from '../../components/map/MiniMap';
+import { hasCoordinates } from '../../domain/geo';
+import type { Place } from '../../domain/place';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+export function PlaceMap({ place }: { place: Place }): ReactNode {
+  const navigation = useAppNavigation();
+
+  return (
+    <RowGroup>
+      {hasCoordinates(place) ? (
+        <MiniMap
+          label="Show on map"
+          pin={place}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Map', params: { placeId: place.id } })}
+        />
+      ) : (
+        <ListRow
+          icon="map-outline"
+          title="Add a pin"
+          subtitle="This place isn’t on your map yet"
+          onPress={() => navigation.navigate('PlaceForm', { placeId: place.id })}
+        />
+      )}
+    </RowGroup>
+  );
+}
