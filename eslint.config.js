@@ -41,6 +41,8 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  // The root install does not include the generators' dependencies.
+  { files: ['tools/**'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -16,6 +16,7 @@ import { imageManipulator } from './src/adapters/imageManipulator';
 import { linking } from './src/adapters/linking';
 import { getLocale } from './src/adapters/locale';
 import { location } from './src/adapters/location';
+import { mapRenderer } from './src/adapters/mapRenderer';
 import { network } from './src/adapters/network';
 import { notifications } from './src/adapters/notifications';
 import { photoPicker } from './src/adapters/photoPicker';
@@ -54,6 +55,7 @@ const dependencies: AppDependencies = {
   linking,
   locale,
   location,
+  mapRenderer,
   network,
   notifications,
   openConnection,

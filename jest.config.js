@@ -19,7 +19,7 @@ const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/tools/'],
   transform: {
     '\\.mjs$': 'babel-jest',
-    '\\.(mbtiles|pbf)$': 'jest-expo/src/preset/assetFileTransformer.js',
+    '\\.(mbtiles|zip)$': 'jest-expo/src/preset/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,

@@ -12,6 +12,7 @@ import { createBrowserPhotoPicker } from './browser/browserPhotoPicker';
 import { browserSecretStorage } from './browser/browserSecretStorage';
 import { createBrowserSharing } from './browser/browserSharing';
 import { browserLinking, browserTextSharing } from './browser/browserSystem';
+import { createBrowserMapRenderer } from './browser/map/browserMapRenderer';
 import { createFakes, type Fakes } from './fakes/createFakes';
 
 interface PreviewFakes extends Fakes {
@@ -36,6 +37,7 @@ export async function createPreview(): Promise<Preview> {
   const fakes: PreviewFakes = {
     ...createFakes(clock),
     fileStorage: await createBrowserFileStorage(),
+    mapRenderer: createBrowserMapRenderer(),
     photoPicker: createBrowserPhotoPicker(),
   };
   const dependencies: AppDependencies = {

@@ -9,6 +9,7 @@ import { createFakeDisplay, type FakeDisplay } from './fakeDisplay';
 import { createFakeGeocoder, type FakeGeocoder } from './fakeGeocoder';
 import { createFakeGeofencing, type FakeGeofencing } from './fakeGeofencing';
 import { createFakeLocation, type FakeLocation } from './fakeLocation';
+import { createFakeMapRenderer, type FakeMapRenderer } from './fakeMapRenderer';
 import { createFakeNetwork, type FakeNetwork } from './fakeNetwork';
 import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
 import { createFakeRetryTask, type FakeRetryTask } from './fakeRetryTask';
@@ -26,6 +27,7 @@ export interface Fakes extends Pick<
   geocoder: FakeGeocoder;
   geofencing: FakeGeofencing;
   location: FakeLocation;
+  mapRenderer: FakeMapRenderer;
   network: FakeNetwork;
   notifications: FakeNotifications;
   retryTask: FakeRetryTask;
@@ -54,6 +56,7 @@ export function createFakes(baseClock?: Clock): Fakes {
     haptics: { playSelection: () => undefined, playSuccess: () => undefined },
     locale: { languageTag: 'en-GB', unitSystem: 'metric' },
     location,
+    mapRenderer: createFakeMapRenderer(),
     network,
     notifications: createFakeNotifications(),
     retryTask: createFakeRetryTask(clock, network),

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { seedPlaces } from '../data/seedPlaces';
 import type { Preview } from '../preview';
+import { BasemapControls } from './BasemapControls';
 import { PanelButtons, PanelCheckbox, PanelSection, PanelSelect } from './controls';
 import { GeocoderControls } from './GeocoderControls';
 import { LocationControls } from './LocationControls';
@@ -39,6 +40,7 @@ export function DevPanel({ preview }: { preview: Preview }): ReactNode {
         />
       </PanelSection>
       <GeocoderControls preview={preview} />
+      <BasemapControls preview={preview} />
       <PhotoControls preview={preview} />
       <LocationControls preview={preview} />
       <LockControls preview={preview} />

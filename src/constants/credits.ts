@@ -7,7 +7,7 @@ export const CREDITS = [
   { title: 'Photon', subtitle: 'Place search, by komoot', url: 'https://photon.komoot.io' },
   {
     title: 'Natural Earth',
-    subtitle: 'Land, water and borders · Public domain',
+    subtitle: 'Rivers and borders · Public domain',
     url: 'https://www.naturalearthdata.com',
   },
   {
@@ -21,5 +21,10 @@ export const CREDITS = [
     url: 'https://cldr.unicode.org',
   },
   { title: 'Inter', subtitle: 'Typeface · SIL Open Font License', url: 'https://rsms.me/inter' },
+  {
+    title: 'Noto Sans',
+    subtitle: 'Arabic, Hebrew and Thai on the map · SIL Open Font License',
+    url: 'https://notofonts.github.io',
+  },
   { title: 'Ionicons', subtitle: 'Icons · MIT licence', url: 'https://ionic.io/ionicons' },
 ] as const;

@@ -12,6 +12,7 @@ import { AboutScreen } from '../screens/about/AboutScreen';
 import { ImportExportScreen } from '../screens/importExport/ImportExportScreen';
 import { ImportReviewScreen } from '../screens/importReview/ImportReviewScreen';
 import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
+import { PinPickerScreen } from '../screens/pinPicker/PinPickerScreen';
 import { PlaceDetailScreen } from '../screens/placeDetail/PlaceDetailScreen';
 import { PlaceFormScreen } from '../screens/placeForm/PlaceFormScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
@@ -41,6 +42,7 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
         <Stack.Screen name="PlaceForm" component={PlaceFormScreen} />
+        <Stack.Screen name="PinPicker" component={PinPickerScreen} />
         <Stack.Screen
           name="PhotoViewer"
           component={PhotoViewerScreen}

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { startServices, type Services } from '../services/createServices';
+import { createBasemapStore, type BasemapState } from './basemapStore';
 import { createFilterStore, type FilterState } from './filterStore';
 import { createImportStore, type ImportState } from './importStore';
 import { createLockStore, type LockState } from './lockStore';
@@ -14,6 +15,7 @@ import { createStartupStore, type StartupState } from './startupStore';
 import { createSyncStore, type SyncState } from './syncStore';
 
 export interface StoreStates {
+  basemap: BasemapState;
   filter: FilterState;
   restore: RestoreState;
   import: ImportState;
@@ -46,6 +48,7 @@ export function createStores(services: Services): Stores {
   });
 
   return {
+    basemap: createBasemapStore(services),
     filter: createFilterStore(),
     restore: createRestoreStore(services),
     import: createImportStore(services),

@@ -6,6 +6,7 @@ import type { DocumentPicker, Sharing } from './documents';
 import type { FileStorage } from './fileStorage';
 import type { Geocoder } from './geocoder';
 import type { LocationProvider } from './location';
+import type { MapRenderer } from './map';
 import type { ImageManipulator, PhotoPicker } from './photos';
 import type { Geofencing, Notifications, RetryTask } from './reminders';
 import type { ScreenCapture } from './screenCapture';
@@ -35,6 +36,7 @@ export interface AppDependencies {
 
   geocoder: Geocoder;
   location: LocationProvider;
+  mapRenderer: MapRenderer;
   geofencing: Geofencing;
   notifications: Notifications;
   retryTask: RetryTask;

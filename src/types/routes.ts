@@ -1,7 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Coordinates } from '../domain/geo';
+import type { Category } from '../constants/categories';
+import type { Coordinates, OptionalCoordinates } from '../domain/geo';
 import type { PlaceFields } from '../domain/place';
 
 export interface PlaceFormParams {
@@ -15,6 +16,16 @@ export interface PlaceFormParams {
   initialQuery?: string;
   /** Takes precedence over the user's position. */
   searchBias?: Coordinates;
+  /** The pin picker's result. The form clears it once applied. */
+  pickedPin?: OptionalCoordinates;
+}
+
+interface PinPickerParams {
+  initialPin: Coordinates | null;
+  initialCenter?: Coordinates;
+  category: Category;
+  /** The place being edited, which is left out of the reference pins. */
+  placeId?: string;
 }
 
 export type TabParams = {
@@ -27,6 +38,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   PlaceDetail: { placeId: string };
   PlaceForm: PlaceFormParams | undefined;
+  PinPicker: PinPickerParams;
   PhotoViewer: { photoId: string; title: string };
   Reminders: undefined;
   ImportExport: undefined;

@@ -9,6 +9,7 @@ import type { StackScreenProps } from '../../types/routes';
 import { DetailLayout } from './DetailLayout';
 import { NoteCard } from './NoteCard';
 import { PlaceAttributes } from './PlaceAttributes';
+import { PlaceMap } from './PlaceMap';
 import { PlaceSummary } from './PlaceSummary';
 
 export function PlaceDetailScreen({
@@ -32,6 +33,7 @@ export function PlaceDetailScreen({
       <PlaceSummary place={place} />
       {place.note !== '' && <NoteCard note={place.note} />}
       <PlaceAttributes place={place} />
+      <PlaceMap place={place} />
       <Button label="Delete place" variant="textDanger" onPress={() => deletePlace(place)} />
     </DetailLayout>
   );
