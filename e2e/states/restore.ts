@@ -18,7 +18,7 @@ const ARCHIVE = buildBackupArchive([...SAMPLE_PLACES, ...NEW_PLACES]);
 
 async function openBackup(page: Page, bytes: Uint8Array) {
   await openImportExport(page);
-  const name = 'someplace-backup-2027-01-01-120000.zip';
+  const name = 'someplace-2027-01-01-120000.zip';
   await chooseFile(page, /^Restore a backup/, { name, bytes });
 }
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { RADIUS, SIZES, SPACING } from '../constants/layout';
 import { getTintColor } from '../domain/theme';
+import { useIsStackedLayout } from '../hooks/useIsStackedLayout';
 import { createStylesHook } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -17,11 +18,14 @@ interface FileCardProps {
 
 export function FileCard({ title, fileName, detail }: FileCardProps): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   return (
     <Card style={styles.card}>
-      <View style={styles.tile}>
-        <Icon name="document-text" size="lg" color="accent" isFixedSize />
-      </View>
+      {!isStacked && (
+        <View style={styles.tile}>
+          <Icon name="document-text" size="lg" color="accent" isFixedSize />
+        </View>
+      )}
       <View style={styles.texts}>
         <AppText variant="section">{title}</AppText>
         <AppText variant="caption" color="textMuted">

@@ -12,8 +12,13 @@ import {
   type PlacesFile,
   type PlacesFileErrorCode,
 } from '../sync/placesFile';
-import { ZipError, type ByteSource, type ZipErrorCode } from '../zip/zipDirectory';
-import { readZipEntries, type ZipEntry } from '../zip/zipReader';
+import {
+  readZipEntries,
+  ZipError,
+  type ByteSource,
+  type ZipEntry,
+  type ZipErrorCode,
+} from '../zip/zipReader';
 import { BackupError, type BackupErrorCode } from './backupError';
 
 // The app's own photos, at most 1600 px on each side, stay below 3 MB.

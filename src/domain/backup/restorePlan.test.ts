@@ -40,6 +40,15 @@ test('a recovered place wins over its tombstone even on a slow clock', () => {
   expect(mergeRecords([laterTombstone], writes)).toMatchObject([{ deleted: false }]);
 });
 
+test('the most recently deleted place is offered first', () => {
+  const otherPlace = createPlace();
+  const latestTombstone = createTombstone({ id: otherPlace.id, updatedAt: NOW.toISOString() });
+
+  const plan = planRestore([laterTombstone, latestTombstone], [place, otherPlace], NOW);
+
+  expect(plan.recoverablePlaces).toMatchObject([{ id: otherPlace.id }, { id: place.id }]);
+});
+
 test('a deleted place that the user deselects stays deleted', () => {
   const recoveredIds = new Set();
 

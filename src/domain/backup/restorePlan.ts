@@ -1,5 +1,6 @@
 import { getNextUpdatedAt, isPlace, type Place, type PlaceRecord, type Tombstone } from '../place';
 import { findNewerRecords } from '../sync/mergeRecords';
+import { compareStrings } from '../text';
 
 /** The result of merging a backup into this device's records. */
 export interface RestorePlan {
@@ -55,6 +56,12 @@ export function planRestore(
       plan.unchangedCount += 1;
     }
   }
+
+  // A deletion by mistake is most likely a recent one.
+  const getDeletedAt = ({ id }: Place): string => localRecordsById.get(id)?.updatedAt ?? '';
+  plan.recoverablePlaces.sort((left, right) =>
+    compareStrings(getDeletedAt(right), getDeletedAt(left)),
+  );
   return plan;
 }
 

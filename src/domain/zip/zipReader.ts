@@ -12,7 +12,7 @@ import {
   type DirectoryHeader,
 } from './zipDirectory';
 
-export { ZipError, type ByteSource };
+export { ZipError, type ByteSource, type ZipErrorCode } from './zipDirectory';
 
 const MAGIC_NUMBER = 'PK';
 const LOCAL_HEADER_SIZE = 30;

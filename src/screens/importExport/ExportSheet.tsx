@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/overlays/Sheet';
 import { PhotoProgress } from '../../components/PhotoProgress';
@@ -23,7 +25,12 @@ function ExportAttempt({ target, onClose, onRetry }: ExportAttemptProps): ReactN
     case 'preparing':
       return (
         <>
-          <PhotoProgress title="Preparing your file…" progress={step.progress} />
+          <Card>
+            <AppText variant="section" align="center">
+              Preparing your file…
+            </AppText>
+            <PhotoProgress progress={step.progress} />
+          </Card>
           <Button label="Cancel" variant="outlined" onPress={onClose} />
         </>
       );

@@ -8,12 +8,18 @@ import { isDamagedPhotoError } from '../../domain/backup/backupError';
 import { countChangedPlaces } from '../../domain/backup/restorePlan';
 import { findRequiredPhotos } from '../../domain/backup/restoreReview';
 import { describeError } from '../../domain/errors';
+import { formatCount } from '../../domain/format';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStore } from '../../hooks/useAppStore';
 import type { ReviewStep } from '../../stores/restoreStore';
 import { BackupCard } from './BackupCard';
 import { PlaceChecklist } from './PlaceChecklist';
 import { RestoreCounts } from './RestoreCounts';
+
+function getRestoreLabel(removedCount: number, skipsDamagedPhotos: boolean): string {
+  const label = skipsDamagedPhotos ? 'Restore everything else' : 'Restore';
+  return removedCount > 0 ? `${label} and delete ${formatCount(removedCount, 'place')}` : label;
+}
 
 export function BackupReview({ step }: { step: ReviewStep }): ReactNode {
   const { fileName, review, selection, error } = step;
@@ -24,6 +30,7 @@ export function BackupReview({ step }: { step: ReviewStep }): ReactNode {
   const hasChanges =
     countChangedPlaces(review.plan, selection) > 0 || requiredPhotos.availablePhotos.length > 0;
   const skipsDamagedPhotos = isDamagedPhotoError(error);
+  const removedCount = selection.removedIds.size;
 
   return (
     <>
@@ -52,7 +59,8 @@ export function BackupReview({ step }: { step: ReviewStep }): ReactNode {
       <ScreenFooter>
         {hasChanges ? (
           <Button
-            label={skipsDamagedPhotos ? 'Restore everything else' : 'Restore'}
+            label={getRestoreLabel(removedCount, skipsDamagedPhotos)}
+            variant={removedCount > 0 ? 'filledDanger' : 'filled'}
             onPress={() => startRestore({ skipsDamagedPhotos })}
           />
         ) : (

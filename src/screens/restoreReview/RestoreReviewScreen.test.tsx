@@ -92,7 +92,7 @@ test('a place deleted in the backup is deleted on request', async () => {
   ]);
 
   await pressControl('checkbox', /^Delete from this phone too/);
-  await pressButton('Restore');
+  await pressButton('Restore and delete 1 place');
 
   expect(await getSavedNames()).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
@@ -15,6 +16,9 @@ import { UnreadableBackup } from './UnreadableBackup';
 function CurrentStep(): ReactNode {
   const step = useAppStore('restore', (state) => state.step);
   const cancelRestore = useAppStore('restore', (state) => state.cancelRestore);
+  // Going back cancels and returns to the review, which shows that nothing was restored.
+  usePreventRemove(step?.name === 'restoring', cancelRestore);
+
   if (step?.name === 'review') return <BackupReview step={step} />;
   return (
     <ScreenContent>
@@ -23,10 +27,10 @@ function CurrentStep(): ReactNode {
       )}
       {step?.name === 'unreadable' && <UnreadableBackup error={step.error} />}
       {step?.name === 'restoring' && (
-        <>
-          <PhotoProgress title="Restoring your backup…" progress={step.progress} />
-          <Button label="Cancel" variant="outlined" onPress={cancelRestore} />
-        </>
+        <StatusView icon="archive-outline" title="Restoring your backup…">
+          <PhotoProgress progress={step.progress} />
+          <Button label="Cancel" variant="text" onPress={cancelRestore} />
+        </StatusView>
       )}
       {step?.name === 'restored' && <RestoreComplete result={step.result} />}
     </ScreenContent>

@@ -34,7 +34,7 @@ describe('exportPlaces', () => {
     await (await exportService.exportPlaces(GPX)).file.share();
 
     expect(sharing.state.getState().deliveredFile).toMatchObject({
-      name: expect.stringMatching(/^someplace-places-2027-01-\d\d-\d{6}\.gpx$/),
+      name: expect.stringMatching(/^someplace-2027-01-\d\d-\d{6}\.gpx$/),
       mimeType: 'application/gpx+xml',
     });
   });

@@ -25,7 +25,7 @@ import {
   type TemporaryFileOptions,
 } from './temporaryFiles';
 
-const BACKUP_FILE_TYPE = { label: 'backup', extension: 'zip', mimeType: 'application/zip' };
+const BACKUP_FILE_TYPE = { extension: 'zip', mimeType: 'application/zip' };
 
 export interface ExportResult {
   /** The caller releases it. */
@@ -69,7 +69,7 @@ export function createExportService(options: ExportServiceOptions): ExportServic
     async exportPlaces(format) {
       const places = await database.read(selectAllPlaces);
       places.sort((left, right) => compareStrings(left.createdAt, right.createdAt));
-      const file = await prepareFile(options, { ...format, label: 'places' }, (appendBytes) =>
+      const file = await prepareFile(options, format, (appendBytes) =>
         appendBytes(strToU8(format.serializePlaces(places))),
       );
       const omittedPlaceCount = countOmittedPlaces(format, places);

@@ -21,7 +21,7 @@ import {
 import { ignoreError } from '../../domain/errors';
 import type { Photo } from '../../domain/photo';
 import { isPlace, type PlaceRecord } from '../../domain/place';
-import type { ByteSource } from '../../domain/zip/zipDirectory';
+import type { ByteSource } from '../../domain/zip/zipReader';
 import type { FileStorage } from '../../types/fileStorage';
 import type { Clock } from '../../types/system';
 import type { PhotoFiles } from '../photoFiles';

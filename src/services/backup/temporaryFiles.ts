@@ -24,7 +24,6 @@ export interface PreparedFile extends Pick<OutputFile, 'name' | 'share' | 'saveT
 }
 
 interface FileType {
-  label: string;
   extension: string;
   mimeType: string;
 }
@@ -37,10 +36,10 @@ export function deleteTemporaryFile(file: Pick<TemporaryFile, 'delete'>): Promis
 /** Rejects, and leaves no file, if `writeContent` rejects. */
 export async function prepareFile(
   { sharing, clock }: TemporaryFileOptions,
-  { label, extension, mimeType }: FileType,
+  { extension, mimeType }: FileType,
   writeContent: (appendBytes: AppendBytes) => Promise<void>,
 ): Promise<PreparedFile> {
-  const file = await sharing.createFile(buildFileName(label, extension, clock.now()), mimeType);
+  const file = await sharing.createFile(buildFileName(extension, clock.now()), mimeType);
   let size = 0;
   let wasShared = false;
   try {
