@@ -42,7 +42,7 @@ test('backup, wipe and restore gives identical places and photo bytes', async ({
   await openImportExport(page);
   await chooseFile(page, /^Restore a backup/, backupFile);
   await pressButton(page, 'Restore');
-  await pressButton(page, 'See your places');
+  await pressButton(page, 'Show my places');
 
   await expect(page.getByText('24 saved')).toBeVisible();
   expect(await readStoredData(page)).toEqual(originalData);

@@ -5,8 +5,8 @@ import { StatusView } from '../../components/StatusView';
 import { formatContents } from '../../domain/backup/formatContents';
 import { formatCount } from '../../domain/format';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
+import { useShowAllPlaces } from '../../hooks/useShowAllPlaces';
 import type { RestoreResult } from '../../services/backup/restoreService';
 
 const TITLE = 'Backup restored';
@@ -21,7 +21,7 @@ function describeResult(result: RestoreResult): string {
 }
 
 export function RestoreComplete({ result }: { result: RestoreResult }): ReactNode {
-  const navigation = useAppNavigation();
+  const showAllPlaces = useShowAllPlaces();
   const { haptics } = useServices();
   useAnnouncement(TITLE);
   useEffect(() => {
@@ -29,11 +29,13 @@ export function RestoreComplete({ result }: { result: RestoreResult }): ReactNod
   }, [haptics]);
 
   return (
-    <StatusView icon="checkmark" color="success" title={TITLE} message={describeResult(result)}>
-      <Button
-        label="See your places"
-        onPress={() => navigation.popTo('Tabs', { screen: 'Places' })}
-      />
+    <StatusView
+      icon="checkmark-circle"
+      color="success"
+      title={TITLE}
+      message={describeResult(result)}
+    >
+      <Button label="Show my places" onPress={showAllPlaces} />
     </StatusView>
   );
 }

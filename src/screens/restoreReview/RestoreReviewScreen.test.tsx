@@ -49,7 +49,7 @@ test('restored places appear in the list', async () => {
   await openBackup(archive);
 
   await pressButton('Restore');
-  await pressButton('See your places');
+  await pressButton('Show my places');
 
   expect(queryPlaceRow('Night Owl')).toBeOnTheScreen();
 });

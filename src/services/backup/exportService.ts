@@ -88,7 +88,7 @@ export function createExportService(options: ExportServiceOptions): ExportServic
       const file = await prepareFile(options, BACKUP_FILE_TYPE, async (appendBytes) => {
         const zipWriter = createZipWriter(appendBytes, clock.now());
         await zipWriter.addEntry(PLACES_FILE_NAME, encodePlacesFile(records, photos));
-        await processSequentially(storedPhotos, control, async (photo) =>
+        await processSequentially(storedPhotos, { ...control, clock }, async (photo) =>
           zipWriter.addEntry(photo.localPath, await photoFiles.readPhoto(photo.id)),
         );
         await zipWriter.finishArchive();

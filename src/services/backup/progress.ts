@@ -1,3 +1,7 @@
+import type { Clock } from '../../types/system';
+
+const TIME_SLICE_MS = 100;
+
 export interface Progress {
   completedCount: number;
   totalCount: number;
@@ -16,13 +20,19 @@ function throwIfAborted(signal: AbortSignal | undefined): void {
 /** Processes one item at a time and reports progress. Rejects between items once aborted. */
 export async function processSequentially<Item>(
   items: Item[],
-  { signal, onProgress }: TaskControl,
+  { signal, onProgress, clock }: TaskControl & { clock: Clock },
   processItem: (item: Item) => Promise<void>,
 ): Promise<void> {
   throwIfAborted(signal);
+  let sliceStartMs = clock.getMonotonicTimeMs();
   for (const [index, item] of items.entries()) {
     await processItem(item);
     onProgress?.({ completedCount: index + 1, totalCount: items.length });
+    // On a phone the file calls are synchronous, so only a timer lets the app draw and take taps.
+    if (clock.getMonotonicTimeMs() - sliceStartMs >= TIME_SLICE_MS) {
+      await new Promise<void>((resolve) => clock.startTimer(resolve, 0));
+      sliceStartMs = clock.getMonotonicTimeMs();
+    }
     throwIfAborted(signal);
   }
 }

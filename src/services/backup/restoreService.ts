@@ -109,7 +109,7 @@ export function createRestoreService(options: RestoreServiceOptions): RestoreSer
 
       try {
         // Files come first, so a crash cannot leave a restored place without its photo.
-        await processSequentially(availablePhotos, control, copyPhoto);
+        await processSequentially(availablePhotos, { ...control, clock }, copyPhoto);
         const records = await commitRecords(backup, request);
         return {
           placeCount: records.filter(isPlace).length,
