@@ -43,14 +43,19 @@ export function createFakeBiometrics(): FakeBiometrics {
   }));
   let resolveOpenPrompt: ((result: AuthenticationResult) => void) | null = null;
 
-  state.subscribe(({ nextResult }) => {
-    if (nextResult === 'pending') return;
-    resolveOpenPrompt?.(nextResult);
+  function closePrompt(result: AuthenticationResult): void {
+    resolveOpenPrompt?.(result);
     resolveOpenPrompt = null;
+  }
+
+  // Opening a prompt changes the state too, so a result that is already set applies at once.
+  state.subscribe(({ nextResult }) => {
+    if (nextResult !== 'pending') closePrompt(nextResult);
   });
 
   return {
     state,
+    cancelAuthentication: async () => closePrompt('cancelled'),
 
     async getCapabilities() {
       const { enrollment, methods } = state.getState();

@@ -6,6 +6,7 @@ import { biometrics } from './biometrics';
 jest.mock('expo-local-authentication', () => ({
   ...jest.requireActual('expo-local-authentication'),
   authenticateAsync: jest.fn(),
+  cancelAuthenticate: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
   hasHardwareAsync: jest.fn(),
   isEnrolledAsync: jest.fn(),
@@ -44,6 +45,12 @@ test('getCapabilities names the methods as the platform does', async () => {
   const methods = Platform.select({ ios: ['touchId', 'faceId'], android: ['fingerprint', 'face'] });
 
   expect(await biometrics.getCapabilities()).toMatchObject({ methods });
+});
+
+test('cancelAuthentication cancels the native prompt', async () => {
+  await biometrics.cancelAuthentication();
+
+  expect(nativeModule.cancelAuthenticate).toHaveBeenCalledTimes(1);
 });
 
 test.each([true, false])('authenticate passes allowsPasscode=%s', async (allowsPasscode) => {

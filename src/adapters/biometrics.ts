@@ -1,6 +1,7 @@
 import {
   authenticateAsync,
   AuthenticationType,
+  cancelAuthenticate,
   getEnrolledLevelAsync,
   hasHardwareAsync,
   isEnrolledAsync,
@@ -30,6 +31,8 @@ const RESULTS_BY_ERROR: Partial<Record<LocalAuthenticationError, AuthenticationR
 };
 
 export const biometrics: Biometrics = {
+  cancelAuthentication: () => cancelAuthenticate(),
+
   async getCapabilities() {
     const [hasHardware, isEnrolled, securityLevel, types] = await Promise.all([
       hasHardwareAsync(),

@@ -22,6 +22,7 @@ export interface LockService {
   /** False when the phone has no passcode or no enrolled biometrics. */
   canEnforceLock(capabilities: BiometricCapabilities): Promise<boolean>;
   requestUnlock(): Promise<AuthenticationResult>;
+  cancelPrompt(): Promise<void>;
   setSnapshotProtection(isProtected: boolean): Promise<void>;
 }
 
@@ -45,6 +46,8 @@ export function createLockService({
   return {
     getCapabilities: () => biometrics.getCapabilities().catch(() => UNKNOWN_CAPABILITIES),
     requestUnlock: () => showPrompt({ message: UNLOCK_MESSAGE, allowsPasscode: true }),
+    // iOS rejects, but there the system resolves every prompt.
+    cancelPrompt: () => biometrics.cancelAuthentication().catch(ignoreError),
 
     isLockEnabled() {
       return settingsRepository

@@ -1,4 +1,4 @@
-import { launchLock, launchUnlocked } from '../../test/support/lockContext';
+import { createLockContext, launchLock, launchUnlocked } from '../../test/support/lockContext';
 import { LOCK_TIMEOUT_MS } from '../domain/lock';
 
 describe('unlock prompt', () => {
@@ -42,6 +42,16 @@ describe('unlock prompt', () => {
     const lock = await launchLock({ nextResult: 'cancelled' });
 
     await lock.backgroundApp(LOCK_TIMEOUT_MS);
+
+    expect(lock.getPromptCount()).toBe(2);
+  });
+
+  test('a prompt that was open when the UI unmounted does not block the next one', async () => {
+    const lock = await createLockContext({ nextResult: 'pending' });
+    const stopMonitoring = await lock.startMonitoring();
+
+    stopMonitoring();
+    await lock.startMonitoring();
 
     expect(lock.getPromptCount()).toBe(2);
   });

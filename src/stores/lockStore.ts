@@ -147,6 +147,8 @@ export function createLockStore({ lockService, appState, clock }: LockStoreOptio
       unsubscribe();
       // Android can mount the UI again in the same process, which counts as a launch.
       setState({ isLocked: true, isChecking: true });
+      // The prompt of a destroyed activity may never resolve, which would block the next one.
+      void lockService.cancelPrompt();
     };
   }
 

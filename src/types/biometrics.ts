@@ -12,4 +12,6 @@ export interface Biometrics {
    * another prompt is open, and to `unavailable`, without a prompt, when no credential can be used.
    */
   authenticate(prompt: AuthenticationPrompt): Promise<AuthenticationResult>;
+  /** Resolves an open prompt to `cancelled`. Only Android implements it; iOS rejects. */
+  cancelAuthentication(): Promise<void>;
 }
