@@ -1,4 +1,10 @@
-import { clipsContent, describeElement, getAncestry, getScrollContainers } from './elements';
+import {
+  clipsContent,
+  describeElement,
+  getAncestry,
+  getScrollContainers,
+  removeIconGlyphs,
+} from './elements';
 import {
   containsBox,
   getBox,
@@ -28,10 +34,19 @@ function createItem(element: Element, boxes: Box[], isControl: boolean): Item {
   };
 }
 
+/** A pressable photo or map is a backdrop: text, buttons and system bars lie on it on purpose. */
+function isBackdrop(control: Element): boolean {
+  return (
+    control.querySelector('img, canvas') !== null && removeIconGlyphs(control.textContent) === ''
+  );
+}
+
 function listVisibleItems({ textRuns, controls }: Scene): Item[] {
   return [
     ...textRuns.map((textRun) => createItem(textRun.element, getTextBoxes(textRun), false)),
-    ...controls.map((control) => createItem(control, [getBox(control)], true)),
+    ...controls
+      .filter((control) => !isBackdrop(control))
+      .map((control) => createItem(control, [getBox(control)], true)),
   ].filter((item) => item.visibleBoxes.length > 0);
 }
 
@@ -48,7 +63,7 @@ function canScrollClear({ scrollContainer }: Item, covered: Box, cover: Box): bo
   return canClearAbove || canClearBelow;
 }
 
-/** A label inside its button, or a button that lies wholly on a larger one, such as a photo. */
+/** A label inside its button, or a button that lies wholly on a larger one. */
 function isNested(outer: Item, inner: Item): boolean {
   return (
     outer.element.contains(inner.element) ||
@@ -97,7 +112,7 @@ export function findSafeAreaIntrusions(scene: Scene): string[] {
       item.visibleBoxes.some((box) => {
         const overlap = intersectBoxes([box, systemBar]);
         if (overlap === null || canScrollClear(item, overlap, systemBar)) return false;
-        // A large control, such as a photo, may extend to the edge of the screen.
+        // A large control may extend to the edge of the screen.
         const freeHeight = box.bottom - box.top - (overlap.bottom - overlap.top);
         return !item.isControl || freeHeight < scene.minTouchTargetSize;
       }),
