@@ -8,6 +8,7 @@ import { GeocoderControls } from './GeocoderControls';
 import { LocationControls } from './LocationControls';
 import { LockControls } from './LockControls';
 import { PhotoControls } from './PhotoControls';
+import { SyncControls } from './SyncControls';
 
 export function DevPanel({ preview }: { preview: Preview }): ReactNode {
   const { fakes, services } = preview;
@@ -44,6 +45,7 @@ export function DevPanel({ preview }: { preview: Preview }): ReactNode {
       <PhotoControls preview={preview} />
       <LocationControls preview={preview} />
       <LockControls preview={preview} />
+      <SyncControls preview={preview} />
     </aside>
   );
 }

@@ -18,6 +18,7 @@ import { PlaceFormScreen } from '../screens/placeForm/PlaceFormScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { RestoreReviewScreen } from '../screens/restoreReview/RestoreReviewScreen';
+import { SyncScreen } from '../screens/sync/SyncScreen';
 import { UnlocatedPlacesScreen } from '../screens/unlocatedPlaces/UnlocatedPlacesScreen';
 import type { StackParams } from '../types/routes';
 import { navigationRef } from './navigationRef';
@@ -53,6 +54,7 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="UnlocatedPlaces" component={UnlocatedPlacesScreen} />
         <Stack.Screen name="Reminders" component={RemindersScreen} />
         <Stack.Screen name="ImportExport" component={ImportExportScreen} />
+        <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>

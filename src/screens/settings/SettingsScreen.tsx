@@ -10,6 +10,7 @@ import { Section } from '../../components/Section';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { LockRow } from './LockRow';
 import { RemindersRow } from './RemindersRow';
+import { SyncRow } from './SyncRow';
 import { TextSizeControl } from './TextSizeControl';
 import { ThemeControl } from './ThemeControl';
 
@@ -34,6 +35,7 @@ export function SettingsScreen(): ReactNode {
         </Section>
         <Section title="Your places">
           <RowGroup>
+            <SyncRow />
             <ListRow
               icon="download-outline"
               title="Import and export"
