@@ -5,7 +5,7 @@ import { useTheme } from './useTheme';
 
 // Sizes at 100% text. The margins include room for a pin.
 const NAVIGATION_BAR_HEIGHT = 56;
-const MARGINS = { top: 150, right: 96, bottom: 140, left: 40 };
+const MARGINS = { top: 150, right: 96, bottom: 160, left: 40 };
 
 /** Estimates a full-screen map's viewport, because its first camera is needed before layout. */
 export function useMapViewport(): MapViewport {

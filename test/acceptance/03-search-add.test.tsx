@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { getPinLabels } from '../support/map';
 import { renderApp } from '../support/renderApp';
-import { enterText, pressButton } from '../support/userActions';
+import { enterText, pressButton, selectTab } from '../support/userActions';
 
 beforeEach(async () => {
   await renderApp();
@@ -18,4 +19,11 @@ test('a searched place has coordinates', () => {
 
 test('a searched place has a country', () => {
   expect(screen.getByText(/🇸🇬 Singapore/)).toBeOnTheScreen();
+});
+
+test('a searched place has a pin on the map', async () => {
+  await pressButton('Back');
+  await selectTab('Map');
+
+  expect(getPinLabels()).toEqual(['City Museum (museum)']);
 });

@@ -1,6 +1,7 @@
 import { createPlace, LISBON, offsetNorth } from '../support/factories';
+import { getPinLabels } from '../support/map';
 import { renderApp } from '../support/renderApp';
-import { pressControl, queryPlaceRow } from '../support/userActions';
+import { pressControl, queryPlaceRow, selectTab } from '../support/userActions';
 
 beforeEach(async () => {
   const cafe = createPlace({ name: 'Corner Coffee', category: 'cafe', ...LISBON });
@@ -12,4 +13,10 @@ beforeEach(async () => {
 test('the Bar chip leaves only the bar in the list', () => {
   expect(queryPlaceRow('Night Owl')).toBeOnTheScreen();
   expect(queryPlaceRow('Corner Coffee')).toBeNull();
+});
+
+test('the Bar chip leaves only the bar on the map', async () => {
+  await selectTab('Map');
+
+  expect(getPinLabels()).toEqual(['Night Owl (bar)']);
 });

@@ -22,7 +22,7 @@ function buildTerrainLayers({ colors, scheme }: Theme): LayerSpecification[] {
       type: 'background',
       paint: {
         'background-color': colors.mapWater,
-        // The shore can be a few hundred metres off, so it recedes where that would mislead.
+        // The shore can be a kilometre off, so it recedes where that would mislead.
         'background-opacity': ['interpolate', ['linear'], ['zoom'], 13, 1, 16, 0.35],
       },
     },

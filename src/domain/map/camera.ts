@@ -89,14 +89,38 @@ export function getFittingCamera(
   return { center: { lat, lng: wrapLongitude(lng) }, zoom: Math.log2(worldSize / getWorldSize(0)) };
 }
 
+/** Returns whether `target` is between the left and right edges of the map. */
+function isWithinWidth(target: Coordinates, camera: MapCamera, { width }: MapViewport): boolean {
+  const worldFraction = Math.abs(wrapLongitude(target.lng - camera.center.lng)) / 360;
+  return worldFraction * getWorldSize(camera.zoom) <= width / 2;
+}
+
+/** When the targets do not all fit, repeated calls alternate between most of them and the rest. */
+export function getFitAllCamera(
+  targets: Coordinates[],
+  currentCamera: MapCamera,
+  viewport: MapViewport,
+): MapCamera {
+  const camera = getFittingCamera(targets, viewport);
+  const isShown = (target: Coordinates): boolean => isWithinWidth(target, camera, viewport);
+  const remainingTargets = targets.filter((target) => !isShown(target));
+  const areShownAlready = targets
+    .filter(isShown)
+    .every((target) => isWithinWidth(target, currentCamera, viewport));
+  return areShownAlready && remainingTargets.length > 0
+    ? getFittingCamera(remainingTargets, viewport, MAP_ZOOM.country)
+    : camera;
+}
+
 /** Returns whether `target` is on the map and clear of the controls above and below it. */
 export function isInView(target: Coordinates, camera: MapCamera, viewport: MapViewport): boolean {
-  const { width, height, padding } = viewport;
+  const { height, padding } = viewport;
   const worldSize = getWorldSize(camera.zoom);
-  const xOffset = (wrapLongitude(target.lng - camera.center.lng) / 360) * worldSize;
   const yOffset = (projectCoordinates(target).y - projectCoordinates(camera.center).y) * worldSize;
   const y = Math.round(height / 2 + yOffset);
-  return Math.abs(xOffset) <= width / 2 && y >= padding.top && y <= height - padding.bottom;
+  return (
+    isWithinWidth(target, camera, viewport) && y >= padding.top && y <= height - padding.bottom
+  );
 }
 
 /** Returns whether no zoom level can separate the pins of `targets`. */

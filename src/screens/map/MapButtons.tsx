@@ -3,19 +3,18 @@ import type { ReactNode } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { LocateButton } from '../../components/map/LocateButton';
 import { MapControls } from '../../components/map/MapControls';
-import type { LocatedPlace } from '../../domain/map/features';
 import { showToast } from '../../hooks/toast';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import type { MapCameraControls } from './useMapCamera';
 
 interface MapButtonsProps {
-  places: LocatedPlace[];
+  hasPins: boolean;
   camera: MapCameraControls;
   onAddPlace: () => void;
 }
 
-export function MapButtons({ places, camera, onAddPlace }: MapButtonsProps): ReactNode {
+export function MapButtons({ hasPins, camera, onAddPlace }: MapButtonsProps): ReactNode {
   const { colors } = useTheme();
   const showVisited = useAppStore('filter', (state) => state.filter.showVisited);
   const updateFilter = useAppStore('filter', (state) => state.updateFilter);
@@ -38,12 +37,12 @@ export function MapButtons({ places, camera, onAddPlace }: MapButtonsProps): Rea
         color={showVisited ? 'success' : 'textMuted'}
         onPress={toggleVisited}
       />
-      {places.length > 0 && (
+      {hasPins && (
         <IconButton
           icon="scan-outline"
           label="Fit all pins"
           variant="floating"
-          onPress={() => camera.fitTargets(places)}
+          onPress={camera.fitAllPins}
         />
       )}
       {isPermissionGranted && (

@@ -68,7 +68,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>): Re
             </View>
             <CategoryFilter isFloating />
           </View>
-          <MapButtons places={places} camera={camera} onAddPlace={addPlaceNearCenter} />
+          <MapButtons hasPins={places.length > 0} camera={camera} onAddPlace={addPlaceNearCenter} />
           {selectedPlace ? (
             <PlaceCallout place={selectedPlace} selection={selection} />
           ) : (

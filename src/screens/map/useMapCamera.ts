@@ -1,6 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { getFittingCamera, getSearchBias, isInView } from '../../domain/map/camera';
+import {
+  getFitAllCamera,
+  getFittingCamera,
+  getSearchBias,
+  isInView,
+} from '../../domain/map/camera';
 import type { Coordinates } from '../../domain/geo';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStores } from '../../hooks/useAppStore';
@@ -10,6 +15,7 @@ import type { MapPlaces } from './useMapPlaces';
 
 export interface MapCameraControls {
   cameraStore: CameraStore;
+  fitAllPins: () => void;
   fitTargets: (targets: Coordinates[], maxZoom?: number) => void;
   /** Calls `fitTargets` only if none of the targets is in view. */
   revealTargets: (targets: Coordinates[], maxZoom?: number) => void;
@@ -23,6 +29,11 @@ export function useMapCamera({ places, filter }: MapPlaces): MapCameraControls {
   const [cameraStore] = useState(() => createCameraStore(getFittingCamera(places, viewport)));
   const hasPins = places.length > 0;
   const hasFittedPinsRef = useRef(hasPins);
+
+  function fitAllPins(): void {
+    const { camera, moveCamera } = cameraStore.getState();
+    moveCamera(getFitAllCamera(places, camera, viewport));
+  }
 
   function fitTargets(targets: Coordinates[], maxZoom?: number): void {
     cameraStore.getState().moveCamera(getFittingCamera(targets, viewport, maxZoom));
@@ -51,5 +62,5 @@ export function useMapCamera({ places, filter }: MapPlaces): MapCameraControls {
     [navigation, cameraStore, stores],
   );
 
-  return { cameraStore, fitTargets, revealTargets };
+  return { cameraStore, fitAllPins, fitTargets, revealTargets };
 }

@@ -5,8 +5,10 @@ import { ScreenContent } from '../../components/ScreenContent';
 import { GeocoderField } from '../../components/search/GeocoderField';
 import { SearchResults } from '../../components/search/SearchResults';
 import { CONTENT_COLUMN, SCREEN_MARGIN, SPACING } from '../../constants/layout';
-import type { Coordinates } from '../../domain/geo';
+import { MAP_ZOOM } from '../../constants/map';
+import { hasCoordinates, type Coordinates } from '../../domain/geo';
 import { getSearchBias } from '../../domain/map/camera';
+import { readPastedLocation, type PastedLocation } from '../../domain/pastedLocation';
 import { showErrorToast } from '../../hooks/toast';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { useTheme } from '../../hooks/useTheme';
@@ -33,14 +35,29 @@ export function PinSearch({ cameraStore, onSelect, children }: PinSearchProps): 
     if (text === '') search.resetSearch();
   }
 
-  function submitQuery(): void {
-    Keyboard.dismiss();
-    search.submitSearch(query, getSearchBias(cameraStore.getState().camera));
-  }
-
   function selectResult({ lat, lng }: Coordinates): void {
     search.resetSearch();
     onSelect({ lat, lng });
+  }
+
+  /** A link or coordinates are never sent to the geocoder. */
+  function applyPastedLocation(location: PastedLocation): void {
+    setQuery(location.name ?? '');
+    search.resetSearch();
+    if (hasCoordinates(location)) {
+      selectResult(location);
+    } else if (location.viewport) {
+      cameraStore.getState().moveCamera({ center: location.viewport, zoom: MAP_ZOOM.city });
+    } else {
+      showErrorToast('No location in that text', 'Search by name, or tap the map.');
+    }
+  }
+
+  function submitQuery(): void {
+    Keyboard.dismiss();
+    const location = readPastedLocation(query);
+    if (location) applyPastedLocation(location);
+    else search.submitSearch(query, getSearchBias(cameraStore.getState().camera));
   }
 
   return (
