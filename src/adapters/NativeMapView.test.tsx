@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { TurboModuleRegistry } from 'react-native';
+import { Image, TurboModuleRegistry } from 'react-native';
 
 import { createPlace, LISBON } from '../../test/support/factories';
 import { buildBasemapStyle } from '../domain/map/basemapStyle';
@@ -70,7 +70,10 @@ function pressPinSource() {
   return event;
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.spyOn(Image, 'resolveAssetSource').mockReturnValue({ uri: 'image.png', scale: 3 });
+});
 
 test('the camera starts at initialCamera', () => {
   renderMap();

@@ -29,7 +29,7 @@ test('hiding visited places removes it from the list', async () => {
 test('a visited place has the grey pin', async () => {
   await selectTab('Map');
 
-  expect(getPinLabels()).toEqual(['Night Owl (bar-visited)']);
+  expect(getPinLabels()).toEqual(['Night Owl (attraction-visited)']);
 });
 
 test('hiding visited places removes it from the map', async () => {

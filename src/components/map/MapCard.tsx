@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { CONTENT_COLUMN, RADIUS, SHADOWS, SPACING } from '../../constants/layout';
 import { createStylesHook } from '../../hooks/useTheme';
 
-/** A card that floats at the bottom of a map. It scrolls when large text makes it too tall. */
+/** A card that floats over a map. It scrolls when large text makes it too tall. */
 export function MapCard({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
@@ -22,7 +22,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   column: {
     ...CONTENT_COLUMN,
     flexShrink: 1,
-    marginTop: 'auto',
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.lg,
     pointerEvents: 'box-none',

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '../../constants/layout';
+import { useIsMapCompact } from '../../hooks/useMapViewport';
+import { useTheme } from '../../hooks/useTheme';
 import type { CameraStore } from '../../stores/cameraStore';
 import { MapCredit } from './MapCredit';
 import { ScaleBar } from './ScaleBar';
@@ -14,13 +16,18 @@ interface MapControlsProps {
 
 /** Fills the uncovered part of a map, with the scale and credit on the left and buttons on the right. */
 export function MapControls({ cameraStore, children }: MapControlsProps): ReactNode {
+  const isCompact = useIsMapCompact();
+  const { isLargeText } = useTheme();
+
   return (
-    <View style={styles.area}>
+    <View style={[styles.area, isCompact && styles.compactArea]}>
       <View style={styles.legend}>
-        <ScaleBar cameraStore={cameraStore} />
+        {!(isCompact && isLargeText) && <ScaleBar cameraStore={cameraStore} />}
         <MapCredit />
       </View>
-      <View style={styles.buttons}>{children}</View>
+      {children && (
+        <View style={[styles.buttons, isCompact && styles.compactButtons]}>{children}</View>
+      )}
     </View>
   );
 }
@@ -30,10 +37,14 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
     paddingVertical: SPACING.md,
     paddingHorizontal: SCREEN_MARGIN,
     pointerEvents: 'box-none',
   },
-  legend: { flex: 1, alignItems: 'flex-start', gap: SPACING.sm, pointerEvents: 'none' },
+  compactArea: { flexDirection: 'column', alignItems: 'stretch', justifyContent: 'flex-end' },
+  legend: { flexShrink: 1, alignItems: 'flex-start', gap: SPACING.sm, pointerEvents: 'none' },
   buttons: { gap: SPACING.sm, pointerEvents: 'box-none' },
+  compactButtons: { flexDirection: 'row', justifyContent: 'flex-end' },
 });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '../../components/IconButton';
 import { LocateButton } from '../../components/map/LocateButton';
-import { MapControls } from '../../components/map/MapControls';
 import { showToast } from '../../hooks/toast';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
@@ -27,7 +26,7 @@ export function MapButtons({ hasPins, camera, onAddPlace }: MapButtonsProps): Re
   }
 
   return (
-    <MapControls cameraStore={camera.cameraStore}>
+    <>
       <IconButton
         role="switch"
         aria-checked={showVisited}
@@ -56,6 +55,6 @@ export function MapButtons({ hasPins, camera, onAddPlace }: MapButtonsProps): Re
         style={{ backgroundColor: colors.accent }}
         onPress={onAddPlace}
       />
-    </MapControls>
+    </>
   );
 }

@@ -1,23 +1,16 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { CategoryFilter } from '../../components/filters/CategoryFilter';
-import { QueryFilter } from '../../components/filters/QueryFilter';
 import { MapCanvas } from '../../components/map/MapCanvas';
 import { Screen } from '../../components/Screen';
-import { CONTENT_COLUMN, SCREEN_MARGIN, SPACING } from '../../constants/layout';
 import { formatCount } from '../../domain/format';
 import type { Coordinates } from '../../domain/geo';
-import { getSearchBias } from '../../domain/map/camera';
 import { hasActiveReminder } from '../../domain/place';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
 import type { TabParams } from '../../types/routes';
-import { MapButtons } from './MapButtons';
-import { MapStatus } from './MapStatus';
-import { PlaceCallout } from './PlaceCallout';
+import { MapForeground } from './MapForeground';
 import { useMapCamera } from './useMapCamera';
 import { useMapPlaces } from './useMapPlaces';
 import { useMapSelection } from './useMapSelection';
@@ -32,12 +25,6 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>): Re
   const camera = useMapCamera(mapPlaces);
   const selection = useMapSelection(places, camera, route.params);
   const { selectedPlace } = selection;
-
-  function addPlaceNearCenter(): void {
-    navigation.navigate('PlaceForm', {
-      searchBias: getSearchBias(camera.cameraStore.getState().camera),
-    });
-  }
 
   function addPlaceAt(coordinates: Coordinates): void {
     haptics.playSelection();
@@ -61,26 +48,8 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>): Re
         onLongPress={addPlaceAt}
       />
       {isSelectedTab && (
-        <>
-          <View style={styles.filters}>
-            <View style={styles.query}>
-              <QueryFilter isFloating />
-            </View>
-            <CategoryFilter isFloating />
-          </View>
-          <MapButtons hasPins={places.length > 0} camera={camera} onAddPlace={addPlaceNearCenter} />
-          {selectedPlace ? (
-            <PlaceCallout place={selectedPlace} selection={selection} />
-          ) : (
-            <MapStatus mapPlaces={mapPlaces} onAddPlace={addPlaceNearCenter} />
-          )}
-        </>
+        <MapForeground mapPlaces={mapPlaces} camera={camera} selection={selection} />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { ...CONTENT_COLUMN, pointerEvents: 'box-none' },
-  query: { marginVertical: SPACING.sm, marginHorizontal: SCREEN_MARGIN },
-});
