@@ -29,7 +29,7 @@ export function AppText({
       allowFontScaling={false}
       style={[
         getFontStyle(theme, variant, weight),
-        { color: theme.colors[color], textAlign: align, flexShrink: 1 },
+        { color: theme.colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
         style,
       ]}
     />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { ColorName } from '../constants/colors';
 import { RADIUS, SIZES, SPACING } from '../constants/layout';
@@ -9,6 +10,8 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 const ACTIONS_MIN_WIDTH = 220;
+// The window height, at 100% text size, that shows both the illustration and the first button.
+const ILLUSTRATION_MIN_WINDOW_HEIGHT = 540;
 
 interface StatusViewProps {
   title: string;
@@ -31,9 +34,11 @@ export function StatusView({
   children,
 }: StatusViewProps): ReactNode {
   const theme = useTheme();
+  const isTallWindow =
+    useSafeAreaFrame().height >= ILLUSTRATION_MIN_WINDOW_HEIGHT * theme.textScale;
   return (
     <View style={styles.container}>
-      {illustration}
+      {isTallWindow && illustration}
       {icon && (
         <View style={[styles.iconCircle, { backgroundColor: getTintColor(theme, color) }]}>
           <Icon name={icon} size="xxl" color={color} isFixedSize />

@@ -57,5 +57,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   content: { gap: SPACING.lg, padding: SPACING.xxl },
-  narrowPadding: { padding: SPACING.lg },
+  narrowPadding: { paddingHorizontal: SPACING.lg },
 }));

@@ -4,17 +4,30 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { PALETTES } from '../../constants/colors';
+import type { Theme } from '../../domain/theme';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useTheme } from '../../hooks/useTheme';
+import { ThemeContext, useTheme } from '../../hooks/useTheme';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { ToastCard, type ToastCardProps } from './ToastCard';
 
-// Clears the add button and the tab bar, which grows with the text.
+// Clears the tab bar and the add button.
 const TOAST_BOTTOM_OFFSET = 148;
-const LARGE_TEXT_TOAST_BOTTOM_OFFSET = 170;
+// Clears the tab bar only: any higher, a tall toast would cover the middle of the screen.
+const LARGE_TEXT_TOAST_BOTTOM_OFFSET = 88;
+
+/** A toast is dark in both themes, so that it stands out from the cards beneath it. */
+function DarkScheme({ children }: { children: ReactNode }): ReactNode {
+  const darkTheme: Theme = { ...useTheme(), scheme: 'dark', colors: PALETTES.dark };
+  return <ThemeContext value={darkTheme}>{children}</ThemeContext>;
+}
 
 function renderToast(props: ToastCardProps): ReactNode {
-  return <ToastCard {...props} />;
+  return (
+    <DarkScheme>
+      <ToastCard {...props} />
+    </DarkScheme>
+  );
 }
 
 const TOAST_RENDERERS = { success: renderToast, error: renderToast };

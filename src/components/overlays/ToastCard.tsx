@@ -82,7 +82,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADIUS.control,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.track,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.fieldFill,
     boxShadow: SHADOWS.floating,
   },
   stacked: { flexWrap: 'wrap' },

@@ -6,17 +6,28 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { CategoryLine } from '../../components/CategoryLine';
 import { SPACING } from '../../constants/layout';
+import type { TextVariant } from '../../constants/typography';
 import { formatCountry, getCountry } from '../../domain/country';
 import type { Place } from '../../domain/place';
 import { buildMapsUrl } from '../../domain/placeLinks';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
+import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { usePlaceActions } from '../../hooks/usePlaceActions';
+
+const LONG_NAME_MIN_LENGTH = 40;
+
+/** A long name is set smaller, so that it does not push the actions far down the screen. */
+function getNameVariant(name: string, isStacked: boolean): TextVariant {
+  if (name.length < LONG_NAME_MIN_LENGTH) return 'display';
+  return isStacked ? 'section' : 'heading';
+}
 
 export function PlaceSummary({ place }: { place: Place }): ReactNode {
   const { toggleVisited } = usePlaceActions();
   const openUrl = useOpenUrl();
   const distanceLabel = useDistanceLabel(place);
+  const isStacked = useIsStackedLayout();
   const country = getCountry(place.countryCode);
 
   return (
@@ -26,7 +37,7 @@ export function PlaceSummary({ place }: { place: Place }): ReactNode {
           category={place.category}
           details={[country && formatCountry(country), distanceLabel && `${distanceLabel} away`]}
         />
-        <AppText role="heading" variant="display" selectable>
+        <AppText role="heading" variant={getNameVariant(place.name, isStacked)} selectable>
           {place.name}
         </AppText>
       </View>

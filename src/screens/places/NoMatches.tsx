@@ -5,13 +5,15 @@ import { Button } from '../../components/Button';
 import { StatusView } from '../../components/StatusView';
 import { SCREEN_MARGIN } from '../../constants/layout';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 
 export function NoMatches(): ReactNode {
   const clearFilter = useAppStore('filter', (state) => state.clearFilter);
+  const isStacked = useIsStackedLayout();
   return (
     <View style={{ paddingHorizontal: SCREEN_MARGIN }}>
       <StatusView
-        icon="search"
+        icon={isStacked ? undefined : 'search'}
         title="No matches"
         message="None of your places fit this search and these filters."
       >

@@ -14,6 +14,7 @@ import { NoMatches } from './NoMatches';
 import { PlaceListHeader } from './PlaceListHeader';
 import { PlaceListRow } from './PlaceListRow';
 import { usePlaceList } from './usePlaceList';
+import { useValueAtLastFocus } from './useValueAtLastFocus';
 
 // The window height, at 100% text size, that leaves room for rows below a fixed header.
 const FIXED_HEADER_MIN_HEIGHT = 680;
@@ -34,7 +35,7 @@ export function PlaceList(): ReactNode {
   const { items, sections } = usePlaceList();
   const listRef = useRef<FlashListRef<PlaceListItem>>(null);
   const [isCountrySheetOpen, setIsCountrySheetOpen] = useState(false);
-  const { textScale } = useTheme();
+  const textScale = useValueAtLastFocus(useTheme().textScale);
   const isHeaderFixed = useSafeAreaFrame().height >= FIXED_HEADER_MIN_HEIGHT * textScale;
 
   useScrollToTop(listRef);

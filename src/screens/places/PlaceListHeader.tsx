@@ -9,14 +9,18 @@ import { formatCount, formatInteger } from '../../domain/format';
 import { countPlaces, type PlaceCounts } from '../../domain/placeList';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useTheme } from '../../hooks/useTheme';
 import { SortButton } from './SortButton';
 import { VisitedFilter } from './VisitedFilter';
 
-function formatSummary({ placeCount, countryCount, visitedCount }: PlaceCounts): string {
+function formatSummary(
+  { placeCount, countryCount, visitedCount }: PlaceCounts,
+  isShort: boolean,
+): string {
   return [
     `${formatInteger(placeCount)} saved`,
     countryCount > 0 && formatCount(countryCount, 'country', 'countries'),
-    visitedCount > 0 && `${formatInteger(visitedCount)} visited`,
+    !isShort && visitedCount > 0 && `${formatInteger(visitedCount)} visited`,
   ]
     .filter(Boolean)
     .join(' · ');
@@ -29,6 +33,7 @@ function usePlaceCounts(): PlaceCounts {
 
 export function PlaceListHeader({ matchCount }: { matchCount: number }): ReactNode {
   const counts = usePlaceCounts();
+  const { isLargeText } = useTheme();
   const matchSummary =
     matchCount < counts.placeCount
       ? `${formatInteger(matchCount)} of ${formatCount(counts.placeCount, 'place')}`
@@ -38,7 +43,7 @@ export function PlaceListHeader({ matchCount }: { matchCount: number }): ReactNo
   return (
     <View style={CONTENT_COLUMN}>
       <View style={styles.heading}>
-        <ScreenTitle title="Places" subtitle={matchSummary ?? formatSummary(counts)} />
+        <ScreenTitle title="Places" subtitle={matchSummary ?? formatSummary(counts, isLargeText)} />
         <QueryFilter />
       </View>
       <CategoryFilter />

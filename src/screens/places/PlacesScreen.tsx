@@ -5,9 +5,10 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { AddButton } from './AddButton';
 import { NoPlaces } from './NoPlaces';
 import { PlaceList } from './PlaceList';
+import { useValueAtLastFocus } from './useValueAtLastFocus';
 
 export function PlacesScreen(): ReactNode {
-  const hasPlaces = useAppStore('places', (state) => state.entries.length > 0);
+  const hasPlaces = useValueAtLastFocus(useAppStore('places', (state) => state.entries.length > 0));
   return (
     <Screen>
       {hasPlaces ? <PlaceList /> : <NoPlaces />}

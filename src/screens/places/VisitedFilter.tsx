@@ -6,16 +6,18 @@ import { SwitchIndicator } from '../../components/SwitchIndicator';
 import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../constants/layout';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 
 export function VisitedFilter(): ReactNode {
   const showVisited = useAppStore('filter', (state) => state.filter.showVisited);
   const updateFilter = useAppStore('filter', (state) => state.updateFilter);
+  const isStacked = useIsStackedLayout();
   return (
     <Touchable
       role="switch"
       aria-label="Show visited"
       aria-checked={showVisited}
-      style={styles.toggle}
+      style={[styles.toggle, isStacked && styles.fullWidth]}
       onPress={() => updateFilter({ showVisited: !showVisited })}
     >
       <AppText variant="label" weight="medium" color="textMuted">
@@ -28,4 +30,5 @@ export function VisitedFilter(): ReactNode {
 
 const styles = StyleSheet.create({
   toggle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  fullWidth: { width: '100%', justifyContent: 'space-between' },
 });
