@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { DEVICES } from '../support/display';
+import { openApp } from '../support/openApp';
 import { auditLayout } from './auditLayout';
 
 const OPTIONS = {
@@ -63,6 +64,11 @@ const BROKEN_FIXTURES = [
     title: 'a placeholder wider than its field',
     ruleName: 'truncated',
     html: `<input aria-label="Name" placeholder="${TITLE}" style="width: 100px">`,
+  },
+  {
+    title: 'a multiline field that hides part of its text',
+    ruleName: 'truncated',
+    html: `<textarea aria-label="Note" style="height: 44px">${TITLE.repeat(9)}</textarea>`,
   },
   {
     title: 'an ordinary word split by a narrow column',
@@ -170,3 +176,14 @@ for (const { title, html } of VALID_FIXTURES) {
     expect(await auditFixture(page, html)).toEqual([]);
   });
 }
+
+test('the audit reports a row of the real app that is given a fixed height', async ({ page }) => {
+  await openApp(page, { seed: 'sample', textScale: 1.5 });
+  await page.getByText('Arashiyama Bamboo Grove').waitFor();
+
+  await page.addStyleTag({ content: '[aria-label^=Arashiyama] { height: 88px }' });
+
+  expect(await auditLayout(page, OPTIONS, 'fixture')).toContain(
+    'clipped: text "Park" does not fit its container',
+  );
+});

@@ -78,7 +78,7 @@ export const states: ScreenState[] = [
   {
     name: 'country-sheet',
     appOptions: { seed: 'long-names' },
-    setUp: (page) => page.getByLabel('Brazil, 1 place').first().click(),
+    setUp: (page) => getHeading(page, 'Egypt, 1 place').click(),
     getSubject: (page) => getHeading(page, 'Jump to a country'),
   },
 ];

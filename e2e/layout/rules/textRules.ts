@@ -34,6 +34,9 @@ export function findTruncatedText({ textRuns, controls }: Scene): string[] {
       .filter(({ element }) => getAncestry(element).some(showsEllipsis))
       .map(({ element }) => `${describeElement(element)} ends in an ellipsis`),
     ...controls
+      .filter((control) => control instanceof HTMLTextAreaElement && hasOverflow(control))
+      .map((control) => `${describeElement(control)} does not grow with its text`),
+    ...controls
       .filter(hasTruncatedPlaceholder)
       .map((control) => `the placeholder of ${describeElement(control)} does not fit`),
   ];
