@@ -107,6 +107,8 @@ export function createSyncRunner(options: SyncRunnerOptions): SyncRunner {
 
     enqueueSync(trigger) {
       const { signal } = abortController;
+      // An automatic sync shows progress only once it has found work to do.
+      if (trigger === 'manual') reportProgress({ phase: 'places' });
       return mutex.runExclusive(async () => {
         try {
           return await syncSavedAccount(trigger, signal);
