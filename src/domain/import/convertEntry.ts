@@ -1,4 +1,4 @@
-import { NAME_MAX_LENGTH, NOTE_MAX_LENGTH } from '../../constants/limits';
+import { NAME_MAX_LENGTH } from '../../constants/limits';
 import { validateCoordinates } from '../coordinateText';
 import { findCountry } from '../country';
 import { lookUpCountryCode } from '../countryLookup';
@@ -9,7 +9,7 @@ import { DEFAULT_PLACE_FIELDS, normalizePlaceFields } from '../place';
 import { sanitizeLine } from '../text';
 import { inferCategory } from './categoryHints';
 import { getTextIdentity, parseGooglePlaceId } from './externalIds';
-import { joinLines, truncateText } from './noteText';
+import { joinLines, truncateNote, truncateText } from './noteText';
 import type { ImportedPlace, SkippedEntry, SourceEntry } from './types';
 
 /** Accepts ISO 8601 only: "01/02/2024" is ambiguous. */
@@ -66,7 +66,7 @@ export function convertEntry(entry: SourceEntry): ImportedPlace | SkippedEntry {
 export function finalizePlace(place: ImportedPlace): ImportedPlace {
   const text = {
     name: truncateText(place.name, NAME_MAX_LENGTH),
-    note: truncateText(place.note, NOTE_MAX_LENGTH),
+    note: truncateNote(place.note),
   };
   return {
     ...place,

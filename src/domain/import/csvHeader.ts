@@ -5,6 +5,7 @@ import { ImportError } from './importError';
 
 // The first wins a tie, so a comma stays in the names of a file with a single column.
 const DELIMITERS = ['\t', ';', ',', '|'];
+const TITLE_HEADING_PATTERN = /^(title|titel|titre|titulo)$/;
 const HEADER_SEARCH_LINE_COUNT = 50;
 const HEADER_SEARCH_LENGTH = 64 * 1024;
 
@@ -56,8 +57,7 @@ function readHeaderRow(
   // Takeout translates "Title,Note,URL,Tags,Comment", except for "URL".
   const isTakeoutList =
     headings[2] === 'url' &&
-    !headings.includes('name') &&
-    (columnIndices.get('name') ?? 0) === 0 &&
+    (!columnIndices.has('name') || TITLE_HEADING_PATTERN.test(headings[0] ?? '')) &&
     [...columnIndices.keys()].every((field) => ['name', 'note', 'url', 'tags'].includes(field));
   if (isTakeoutList) columnIndices.set('name', 0).set('note', 1);
   return { headings: cells.map((cell) => cell.trim()), columnIndices, isTakeoutList };

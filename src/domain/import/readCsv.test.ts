@@ -11,6 +11,7 @@ test.each([
   ['quoted decimal commas', 'Name,Latitude,Longitude\nCafé Sperl,"48,1997","16,3611"'],
   ['tabs', CLEAN_CSV.replaceAll(',', '\t')],
   ['spaces after the delimiters', CLEAN_CSV.replaceAll(',', ', ')],
+  ['a space before a quoted cell', 'Name, Coordinates\nCafé Sperl, "48.1997, 16.3611"'],
   ['a byte-order mark and CRLF', `\uFEFF${CLEAN_CSV.replaceAll('\n', '\r\n')}`],
   ['mixed line endings', CLEAN_CSV.replace('\n', '\r\n')],
   ['blank rows', CLEAN_CSV.replaceAll('\n', '\n\n,,\n')],
@@ -99,6 +100,14 @@ describe('a Takeout list', () => {
     expect(places[0].category).toBe('cafe');
   });
 
+  test('keeps its name and link after a shortened note', async () => {
+    const { places } = await parseCsv(
+      `Title,Note,URL\nAida,${'a'.repeat(4000)},https://maps.google.com/?cid=7`,
+    );
+
+    expect(places[0].note).toMatch(/a…\nList: Coffee shops\nhttps:.*cid=7$/);
+  });
+
   test('skips saved images', async () => {
     const { skippedEntries } = await parseCsv(
       'Title,Note,URL\nSunset,,https://example.org/sunset.jpg',
@@ -118,7 +127,7 @@ describe('a Takeout list', () => {
   });
 
   test('is not assumed for a spreadsheet whose third column holds websites', async () => {
-    const { places } = await parseCsv('Name,Note,URL\nAida,,https://example.org/');
+    const { places } = await parseCsv('Place,Note,URL\nAida,,https://example.org/');
 
     expect(places).toMatchObject([{ name: 'Aida', note: 'https://example.org/' }]);
   });

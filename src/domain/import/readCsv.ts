@@ -20,10 +20,18 @@ const CODE_FENCE_PATTERN = /^```\w*$/gm;
 
 type RowFields = Partial<Record<CsvField, string>>;
 
+function getTableText(text: string, headerLineIndex: number, delimiter: string): string {
+  const lines = text.split('\n').slice(headerLineIndex);
+  const table = lines.join('\n');
+  // In a file typed with a space after each delimiter, Papa Parse would not see the opening quotes.
+  const isSpaced = lines[0]?.includes(`${delimiter} `);
+  return isSpaced ? table.replaceAll(`${delimiter} "`, `${delimiter}"`) : table;
+}
+
 /** Returns the trimmed cells of the rows below the header, without blank rows or repeated headers. */
 function parseDataRows(text: string, { delimiter, lineIndex, headings }: CsvHeader): string[][] {
   const rows: string[][] = [];
-  const table = text.split('\n').slice(lineIndex).join('\n');
+  const table = getTableText(text, lineIndex, delimiter);
   Papa.parse<string[]>(table, {
     delimiter,
     step({ data, errors: [error] }) {

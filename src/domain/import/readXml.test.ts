@@ -30,6 +30,14 @@ test('a KML network link is skipped and reported', async () => {
   expect(skippedEntries).toEqual([{ name: 'Trip', reason: 'networkLink' }]);
 });
 
+test('a missing end tag is refused', async () => {
+  const result = parseKml(
+    '<Placemark><name>Aida</Placemark><Placemark><name>Demel</name></Placemark>',
+  );
+
+  await expect(result).rejects.toMatchObject({ code: 'damaged' });
+});
+
 test('a placemark with only an address has no coordinates', async () => {
   expect(await parsePlacemark('<address>Opernring 7</address>')).toMatchObject({
     address: 'Opernring 7',

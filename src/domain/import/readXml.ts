@@ -31,7 +31,11 @@ function parseXml(text: string): Document {
     if (!message.includes('entity not found')) throw new Error(message);
   }
   try {
-    return new DOMParser({ locator, errorHandler: handleError }).parseFromString(text, 'text/xml');
+    // xmldom ignores a mismatched end tag. The appended comment then stays inside the root element.
+    const parser = new DOMParser({ locator, errorHandler: handleError });
+    const xmlDocument = parser.parseFromString(`${text}<!-- -->`, 'text/xml');
+    if (!xmlDocument.documentElement.nextSibling) handleError('The root element is not closed');
+    return xmlDocument;
   } catch {
     throw new ImportError('damaged', locator.lineNumber);
   }

@@ -10,12 +10,13 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useServices } from '../../hooks/useServices';
+import { useShowAllPlaces } from '../../hooks/useShowAllPlaces';
 
 export function ImportedView({ placeIds }: { placeIds: string[] }): ReactNode {
   const { placeService, haptics } = useServices();
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirmation();
-  const clearFilter = useAppStore('filter', (state) => state.clearFilter);
+  const showAllPlaces = useShowAllPlaces();
   const unlocatedCount = useAppStore(
     'places',
     ({ entriesById }) => placeIds.filter((id) => entriesById.get(id)?.place.lat === null).length,
@@ -23,12 +24,6 @@ export function ImportedView({ placeIds }: { placeIds: string[] }): ReactNode {
   const countText = formatCount(placeIds.length, 'place');
   useAnnouncement(`${countText} imported`);
   useEffect(() => haptics.playSuccess(), [haptics]);
-
-  function showPlaces(): void {
-    // An earlier search would hide the imported places.
-    clearFilter();
-    navigation.popTo('Tabs', { screen: 'Places' });
-  }
 
   async function undoImport(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -56,7 +51,7 @@ export function ImportedView({ placeIds }: { placeIds: string[] }): ReactNode {
             : 'Everything is in your list and on the map.'
         }
       >
-        <Button label="Show my places" onPress={showPlaces} />
+        <Button label="Show my places" onPress={showAllPlaces} />
         {unlocatedCount > 0 && (
           <Button
             label="Find locations"

@@ -1,8 +1,6 @@
 import type { IconName } from '../../components/Icon';
 import type { ColorName } from '../../constants/colors';
-import { NAME_MAX_LENGTH, NOTE_MAX_LENGTH } from '../../constants/limits';
 import { getCountry } from '../../domain/country';
-import { formatInteger } from '../../domain/format';
 import type { ImportReview } from '../../domain/import/importReview';
 import type { ImportedPlace, SkipReason } from '../../domain/import/types';
 
@@ -93,7 +91,7 @@ export function getImportedGroups(review: ImportReview): ReviewGroup[] {
     buildPlaceGroup(
       {
         title: 'Without coordinates',
-        description: 'Not on the map until you find their location',
+        description: 'Find their location after the import',
         icon: 'help-circle',
         iconColor: 'warning',
       },
@@ -102,7 +100,7 @@ export function getImportedGroups(review: ImportReview): ReviewGroup[] {
     buildPlaceGroup(
       {
         title: 'With shortened text',
-        description: `Names keep ${NAME_MAX_LENGTH} characters and notes ${formatInteger(NOTE_MAX_LENGTH)}`,
+        description: 'A name or note is too long',
         icon: 'cut',
         iconColor: 'warning',
       },

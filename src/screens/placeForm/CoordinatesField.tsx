@@ -15,9 +15,11 @@ import {
 import { setFormValues, usePlaceFormContext } from './formValues';
 import { InputRow } from './InputRow';
 import { PasteNotice } from './PasteNotice';
+import { usePinPicker } from './usePinPicker';
 
 export function CoordinatesField(): ReactNode {
   const form = usePlaceFormContext();
+  const openPinPicker = usePinPicker(form);
   const [lat, lng] = useWatch({ control: form.control, name: ['lat', 'lng'] });
   const {
     field: { ref, value: typedText },
@@ -33,6 +35,7 @@ export function CoordinatesField(): ReactNode {
     setLinkWithoutPin(link?.kind === 'located' ? null : link);
     if (link) {
       setFormValues(form, getPastedFields(link, form.getValues()));
+      if (link.kind === 'viewportOnly') openPinPicker(link.viewport ?? undefined);
     } else {
       const coordinates = parseCoordinatePair(coordinatesText) ?? { lat: null, lng: null };
       setFormValues(form, { ...coordinates, coordinatesText });

@@ -7,14 +7,13 @@ const NOTICES: Record<PastedLocationKind, ComponentProps<typeof Notice>> = {
   located: {
     tone: 'success',
     title: 'Location filled in',
-    message: 'It was read on your phone. Nothing was sent.',
+    message: 'Read on your phone. Nothing was sent.',
   },
   unresolved: {
     tone: 'info',
     icon: 'link',
     title: 'Link kept in the note',
-    message:
-      'It doesn’t say where the place is. Enter the place’s name to search for it or save it.',
+    message: 'This link doesn’t include a location. Use the place’s name to find or save it.',
   },
   nameOnly: {
     tone: 'info',
@@ -25,8 +24,8 @@ const NOTICES: Record<PastedLocationKind, ComponentProps<typeof Notice>> = {
   viewportOnly: {
     tone: 'info',
     icon: 'link',
-    title: 'This link shows an area, not a place',
-    message: 'Search for the place’s name, or choose its spot on the map.',
+    title: 'This link shows an area',
+    message: 'Choose the exact spot on the map.',
   },
   invalid: {
     tone: 'warning',

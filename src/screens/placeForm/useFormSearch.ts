@@ -13,6 +13,7 @@ import { usePlaceSearch, type PlaceSearch } from '../../hooks/usePlaceSearch';
 import { useServices } from '../../hooks/useServices';
 import type { PlaceFormParams } from '../../types/routes';
 import { setFormValues, type PlaceFormApi } from './formValues';
+import { usePinPicker } from './usePinPicker';
 
 export type FormTab = 'search' | 'manual';
 
@@ -46,6 +47,7 @@ function getInitialTab({ placeId, initialFields, initialQuery }: PlaceFormParams
 /** The state of the Search tab, and the switch to Manual when search is unavailable. */
 export function useFormSearch(form: PlaceFormApi, params: PlaceFormParams): FormSearch {
   const { network } = useServices();
+  const openPinPicker = usePinPicker(form);
   const [tab, setActiveTab] = useState(getInitialTab(params));
   const [query, setQueryText] = useState(params.initialQuery ?? '');
   const [hasSelectedResult, setHasSelectedResult] = useState(false);
@@ -89,6 +91,10 @@ export function useFormSearch(form: PlaceFormApi, params: PlaceFormParams): Form
 
     if (location.kind === 'located') {
       fillLocatedPlace(location);
+    } else if (location.kind === 'viewportOnly') {
+      setQueryText('');
+      setActiveTab('manual');
+      openPinPicker(location.viewport ?? undefined);
     } else {
       // The name stays in the query, where the user can refine it.
       setFormValues(form, getPastedFields({ ...location, name: null }, form.getValues()));

@@ -15,10 +15,19 @@ import { StatusView } from '../../components/StatusView';
 import { CONTENT_COLUMN, SCREEN_MARGIN, SPACING } from '../../constants/layout';
 import { formatCount } from '../../domain/format';
 import { hasCoordinates } from '../../domain/geo';
+import { truncateText } from '../../domain/import/noteText';
 import type { Place } from '../../domain/place';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFindLocation } from '../../hooks/useFindLocation';
 import type { StackScreenProps } from '../../types/routes';
+
+const NOTE_PREVIEW_LENGTH = 60;
+
+/** Rows of a Google list have no address, so only the note tells equal names apart. */
+function getNotePreview({ note }: Place): string {
+  const lines = note.split('\n').filter((line) => line !== '' && !line.startsWith('http'));
+  return truncateText(lines.join(' '), NOTE_PREVIEW_LENGTH);
+}
 
 function UnlocatedPlaceList({ places }: { places: Place[] }): ReactNode {
   const findLocation = useFindLocation();
@@ -29,6 +38,7 @@ function UnlocatedPlaceList({ places }: { places: Place[] }): ReactNode {
       <RowFrame isFirstInGroup={index === 0} isLastInGroup={index === places.length - 1}>
         <PlaceRow
           place={item}
+          detail={item.address ?? getNotePreview(item)}
           accessibilityHint="Searches for its location"
           trailing={<Icon name="search-outline" color="accent" isFixedSize />}
           onPress={() => findLocation(item)}
