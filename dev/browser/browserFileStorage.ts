@@ -31,7 +31,7 @@ export async function createBrowserFileStorage(): Promise<BrowserFileStorage> {
 
   return {
     state,
-    getUri: (path) => objectUrls.get(path) ?? path,
+    getUri: (path) => `file:///${path}`,
     getFileSize: async (path) => (await findBytes(path))?.byteLength ?? null,
     listCacheFiles: async () => [],
     readCacheFile: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),

@@ -8,7 +8,7 @@ export interface PhotoPicker {
   requestCameraPermission(): Promise<boolean>;
   /** Returns null when the user cancels. Never settles if Android destroys the activity. */
   pickImage(source: PhotoSource): Promise<string | null>;
-  /** Returns, once, the result of a `pickImage` call that Android interrupted. */
+  /** Returns, once, the result of an interrupted `pickImage` call, if the module kept it. */
   takePendingImage(): Promise<string | null>;
 }
 

@@ -2,8 +2,10 @@ import sharp from 'sharp';
 
 import type { FakeFileStorage } from '../../dev/fakes/fakeFileStorage';
 import { createFakePhotoPicker } from '../../dev/fakes/fakePhotoPicker';
-import { MANIPULATOR_CACHE_DIRECTORY } from '../../src/services/photos/jpegEncoder';
-import { PICKER_CACHE_DIRECTORY } from '../../src/services/photos/photoCleanup';
+import {
+  MANIPULATOR_CACHE_DIRECTORY,
+  PICKER_CACHE_DIRECTORY,
+} from '../../src/services/photos/cacheDirectories';
 import type { ImageManipulator } from '../../src/types/photos';
 
 function createSharpManipulator(fileStorage: FakeFileStorage): ImageManipulator {

@@ -29,10 +29,11 @@ test('Add a photo saves the photo without the form', async () => {
 
   await pressButton('Add a photo');
   await pickImage(device, await createJpeg());
+  await pressButton('Back');
 
+  const thumbnailUri = await findImageUri('Thumbnail of Night Owl');
   const [{ photoId }] = await services.placeRepository.getPlaces();
-  expect(await services.photoFiles.listPhotoIds()).toEqual([photoId]);
-  expect(screen.getByRole('button', { name: 'View photo' })).toBeOnTheScreen();
+  expect(thumbnailUri).toContain(getThumbnailPath(photoId));
 });
 
 test('a failed save shows the cause and leaves no file', async () => {
@@ -64,7 +65,8 @@ test('a photo without a file is shown as no photo', async () => {
 });
 
 test('the photo appears when sync delivers its file', async () => {
-  const { services } = await openDetail(PHOTO_ID);
+  const { services, device } = await openDetail(PHOTO_ID);
+  await device.fileStorage.writeFile(getThumbnailPath(PHOTO_ID), await createJpeg());
 
   await performAction(async () => services.photoFiles.writePhoto(PHOTO_ID, await createJpeg()));
 

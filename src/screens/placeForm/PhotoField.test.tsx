@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { createPhoto, createPlace } from '../../../test/support/factories';
@@ -7,6 +7,7 @@ import {
   findImageUri,
   pickImage,
   saveAndFindThumbnailUri,
+  waitForEncoding,
 } from '../../../test/support/photoActions';
 import { createTestDevice, renderApp } from '../../../test/support/renderApp';
 import {
@@ -132,7 +133,7 @@ test('a photo that is stored after the form closed is deleted', async () => {
 
   await takePhoto(await createJpeg());
 
-  await waitFor(() => expect(deleteFile).toHaveBeenCalled(), { timeout: 20_000 });
+  await waitForEncoding(() => expect(deleteFile).toHaveBeenCalled());
   expect(await listPhotoIds()).toEqual([OLD_PHOTO_ID]);
 });
 

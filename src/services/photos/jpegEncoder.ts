@@ -4,9 +4,9 @@ import { ignoreError } from '../../domain/errors';
 import type { EncodedImage } from '../../domain/photo';
 import type { FileStorage } from '../../types/fileStorage';
 import type { ImageManipulator, JpegOptions } from '../../types/photos';
+import { clearCacheDirectory, MANIPULATOR_CACHE_DIRECTORY } from './cacheDirectories';
 import { convertImageError } from './photoErrors';
 
-export const MANIPULATOR_CACHE_DIRECTORY = 'ImageManipulator';
 const JPEG_QUALITY = 0.8;
 
 export interface JpegEncoder {
@@ -53,9 +53,6 @@ export function createJpegEncoder({
       }),
 
     clearCache: () =>
-      mutex.runExclusive(async () => {
-        const uris = await fileStorage.listCacheFiles(MANIPULATOR_CACHE_DIRECTORY);
-        for (const uri of uris) await fileStorage.deleteCacheFile(uri);
-      }),
+      mutex.runExclusive(() => clearCacheDirectory(fileStorage, MANIPULATOR_CACHE_DIRECTORY)),
   };
 }

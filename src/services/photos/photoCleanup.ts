@@ -5,9 +5,8 @@ import { parsePhotoId, PHOTO_DIRECTORY, THUMBNAIL_DIRECTORY } from '../../domain
 import type { PlaceDraft } from '../../domain/placeDraft';
 import type { FileStorage } from '../../types/fileStorage';
 import type { PhotoFiles } from '../photoFiles';
+import { clearCacheDirectory, PICKER_CACHE_DIRECTORY } from './cacheDirectories';
 import type { JpegEncoder } from './jpegEncoder';
-
-export const PICKER_CACHE_DIRECTORY = 'ImagePicker';
 
 interface PhotoCleanupOptions {
   database: Database;
@@ -15,14 +14,6 @@ interface PhotoCleanupOptions {
   fileStorage: FileStorage;
   photoFiles: PhotoFiles;
   jpegEncoder: JpegEncoder;
-}
-
-/** The picker's copies are originals, with their GPS data. */
-async function clearPickerCache({ fileStorage, draftState }: PhotoCleanupOptions): Promise<void> {
-  const uris = await fileStorage.listCacheFiles(PICKER_CACHE_DIRECTORY);
-  const isPickerOpen = (await draftState.getValue()) !== null;
-  if (isPickerOpen) return;
-  for (const uri of uris) await fileStorage.deleteCacheFile(uri);
 }
 
 function deleteOrphanedPhotos(options: PhotoCleanupOptions): Promise<void> {
@@ -46,6 +37,7 @@ function deleteOrphanedPhotos(options: PhotoCleanupOptions): Promise<void> {
 /** Deletes the files that a crash left. Rejects before any deletion if the database cannot load. */
 export async function deleteOrphanedFiles(options: PhotoCleanupOptions): Promise<void> {
   await deleteOrphanedPhotos(options);
-  await clearPickerCache(options);
   await options.jpegEncoder.clearCache();
+  const isPickerOpen = (await options.draftState.getValue()) !== null;
+  if (!isPickerOpen) await clearCacheDirectory(options.fileStorage, PICKER_CACHE_DIRECTORY);
 }

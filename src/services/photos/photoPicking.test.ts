@@ -96,6 +96,44 @@ describe('recoverDraft', () => {
     expect(draft).toStrictEqual({ placeId: null, changes: { ...DRAFT.changes, photoId } });
   });
 
+  test('it finds the camera’s file when the pending result was lost', async () => {
+    const context = createPhotoContext();
+    await context.interruptCamera(DRAFT, await createJpeg());
+    context.photoPicker.state.setState({ pendingUri: null });
+
+    const { draft } = await context.restartApp().photoService.recoverDraft();
+
+    expect(await context.photoFiles.listPhotoIds()).toEqual([draft.changes.photoId]);
+  });
+
+  test('it ignores the empty file of a cancelled camera', async () => {
+    const context = createPhotoContext();
+    await context.interruptCamera(DRAFT);
+    context.fileStorage.addCacheFile('ImagePicker', new Uint8Array());
+
+    expect(await context.restartApp().photoService.recoverDraft()).toEqual({ draft: DRAFT });
+  });
+
+  test('it ignores a file that an earlier picker left', async () => {
+    const context = createPhotoContext();
+    context.fileStorage.addCacheFile('ImagePicker', await createJpeg());
+    await context.interruptCamera(DRAFT);
+
+    expect(await context.restartApp().photoService.recoverDraft()).toEqual({ draft: DRAFT });
+  });
+
+  test('it does not retry an image whose decoding ended the process', async () => {
+    const context = createPhotoContext();
+    await context.interruptCamera(DRAFT, await createJpeg());
+    const { imageManipulator, photoService } = context.restartApp();
+    await new Promise((reportCrash) => {
+      imageManipulator.convertToJpeg = () => new Promise(() => reportCrash());
+      void photoService.recoverDraft();
+    });
+
+    expect(await context.restartApp().photoService.recoverDraft()).toBeNull();
+  });
+
   test('it returns the text when the camera was cancelled', async () => {
     const context = createPhotoContext();
     await context.interruptCamera(DRAFT);

@@ -9,6 +9,7 @@ import type { FileStorage } from '../../types/fileStorage';
 import type { PhotoPicker, PhotoSource } from '../../types/photos';
 import type { Clock, GenerateId } from '../../types/system';
 import type { PhotoFiles } from '../photoFiles';
+import { clearCacheDirectory, PICKER_CACHE_DIRECTORY } from './cacheDirectories';
 import type { JpegEncoder } from './jpegEncoder';
 import { convertPickerError, PhotoPermissionError } from './photoErrors';
 
@@ -42,11 +43,15 @@ interface PhotoPickingOptions {
 export function createPhotoPicking(options: PhotoPickingOptions): PhotoPicking {
   const { database, draftState, fileStorage, photoFiles, photoPicker, jpegEncoder } = options;
 
+  function clearPickerCache(): Promise<void> {
+    return clearCacheDirectory(fileStorage, PICKER_CACHE_DIRECTORY);
+  }
+
   // Failed deletions are ignored here because the cleanup at a later start repeats them.
   async function storeImage(pickedUri: string): Promise<string> {
     const image = await jpegEncoder
       .encodeImage(pickedUri, getPhotoTransform)
-      .finally(() => fileStorage.deleteCacheFile(pickedUri).catch(ignoreError));
+      .finally(() => clearPickerCache().catch(ignoreError));
     const photo = buildPhoto(options.generateId(), image, options.clock.now());
     await photoFiles.writePhoto(photo.id, image.bytes);
     try {
@@ -56,6 +61,14 @@ export function createPhotoPicking(options: PhotoPickingOptions): PhotoPicking {
       throw error;
     }
     return photo.id;
+  }
+
+  // Expo saves a picker request only in onDestroy, which a killed process never runs, so the pending
+  // result can be lost. The camera app has still written its file, or left it empty on Cancel.
+  async function findCapturedImage(): Promise<string | null> {
+    const [uri] = await fileStorage.listCacheFiles(PICKER_CACHE_DIRECTORY);
+    if (uri === undefined) return null;
+    return (await fileStorage.readCacheFile(uri)).byteLength > 0 ? uri : null;
   }
 
   function clearDraft(): Promise<void> {
@@ -68,6 +81,8 @@ export function createPhotoPicking(options: PhotoPickingOptions): PhotoPicking {
       if (source === 'camera' && !(await photoPicker.requestCameraPermission())) {
         throw new PhotoPermissionError(source);
       }
+      // `findCapturedImage` must not find the file of an earlier call.
+      await clearPickerCache();
       await draftState.setValue(draft);
       try {
         const pickedUri = await photoPicker
@@ -82,15 +97,15 @@ export function createPhotoPicking(options: PhotoPickingOptions): PhotoPicking {
     async recoverDraft() {
       const draft = await draftState.getValue();
       if (draft === null) return null;
+      // Cleared first, so that an image that exhausts the memory cannot end every later start.
+      await clearDraft();
       try {
-        const pickedUri = await photoPicker.takePendingImage();
+        const pickedUri = (await photoPicker.takePendingImage()) ?? (await findCapturedImage());
         if (pickedUri === null) return { draft };
         const photoId = await storeImage(pickedUri);
         return { draft: { ...draft, changes: { ...draft.changes, photoId } } };
       } catch (photoError) {
         return { draft, photoError };
-      } finally {
-        await clearDraft();
       }
     },
   };
