@@ -16,6 +16,15 @@
   field-sizing: content;
 }
 
+/*
+ * A covered screen keeps its layout, as on a phone. The browser's stack navigator sets
+ * `display: none`, under which FlashList measures every row as 0 high and mounts them all.
+ */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .with-panel {
   align-items: center;
   justify-content: center;
