@@ -2,6 +2,7 @@ import { test, type Page } from '@playwright/test';
 import path from 'node:path';
 
 import { combineDisplays, formatDisplayName } from '../support/display';
+import { waitForMap } from '../support/map';
 import { loadScreenStates, openScreenState, showStateOnDisplay } from '../support/screenStates';
 import { forEachScrollPage } from '../support/scrolling';
 
@@ -32,6 +33,7 @@ for (const state of loadScreenStates()) {
 
       test(displayName, async () => {
         await showStateOnDisplay(page, state, display);
+        await waitForMap(page);
 
         await forEachScrollPage(page, MAX_PAGE_COUNT, async (pageNumber) => {
           const fileName = `${state.name}.${pageNumber}.png`;

@@ -30,7 +30,9 @@ export function CountryHeader({ section, isStickyCopy, onPress }: CountryHeaderP
         style={styles.header}
         onPress={onPress}
       >
-        <AppText variant="section">{flag}</AppText>
+        <AppText variant="section" style={styles.flag}>
+          {flag}
+        </AppText>
         <AppText variant="section">{name}</AppText>
         <Icon name="chevron-down" size="xs" color="textMuted" />
         <AppText variant="caption" weight="medium" color="textMuted" style={styles.count}>
@@ -51,5 +53,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: SPACING.xs,
     paddingHorizontal: SCREEN_MARGIN + SPACING.xxs,
   },
+  flag: { flexShrink: 0 },
   count: { flexShrink: 0, marginLeft: 'auto' },
 }));

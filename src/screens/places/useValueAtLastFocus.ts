@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 /**
- * Follows `value` only while the screen is focused. A list that mounts beneath another screen
- * cannot measure its rows, and slows that screen down.
+ * Follows `value` only while the screen is focused. Mounting the list beneath another screen would
+ * slow that screen down, during an import or at each step of the text size.
  */
 export function useValueAtLastFocus<Value>(value: Value): Value {
   const isFocused = useIsFocused();
