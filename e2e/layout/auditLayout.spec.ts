@@ -88,6 +88,12 @@ const BROKEN_FIXTURES = [
       <div style="position: absolute; top: 22px">${TITLE}</div>${SPACER}</div>`,
   },
   {
+    title: 'overlapping text in the middle of a long screen',
+    ruleName: 'overlap',
+    html: `<div class="list">${SPACER}<div style="height: 0">${TITLE}</div>
+      <div>${TITLE}</div>${SPACER}</div>`,
+  },
+  {
     title: 'a floating button over the last row',
     ruleName: 'overlap',
     html: `<div class="list">${SPACER.repeat(10)}<div>${TITLE}</div></div>

@@ -16,6 +16,7 @@ export const states: ScreenState[] = [
   {
     name: 'list',
     appOptions: { seed: 'sample' },
+    maxPageCount: 6,
     getSubject: (page) => getButton(page, /^Arashiyama Bamboo Grove/),
   },
   {

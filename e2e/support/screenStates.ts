@@ -23,7 +23,7 @@ export interface ScreenState {
   setUp?(page: Page): Promise<void>;
   /** Runs when a change of size has removed the subject, for example by closing its sheet. */
   restore?(page: Page): Promise<void>;
-  /** Raises the number of scroll positions that the audit checks, for a long list. */
+  /** Raises the number of scroll positions that the audit checks, for a virtualized list. */
   maxPageCount?: number;
   /** Locates an element that identifies the state. It must be rendered at every size. */
   getSubject(page: Page): Locator;

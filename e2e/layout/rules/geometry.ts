@@ -40,10 +40,13 @@ export function getCenter(box: Box, axis: Axis): number {
 }
 
 export function intersectBoxes(boxes: Box[]): Box | null {
-  const left = Math.max(...boxes.map((box) => box.left));
-  const top = Math.max(...boxes.map((box) => box.top));
-  const right = Math.min(...boxes.map((box) => box.right));
-  const bottom = Math.min(...boxes.map((box) => box.bottom));
+  let [left, top, right, bottom] = [-Infinity, -Infinity, Infinity, Infinity];
+  for (const box of boxes) {
+    left = Math.max(left, box.left);
+    top = Math.max(top, box.top);
+    right = Math.min(right, box.right);
+    bottom = Math.min(bottom, box.bottom);
+  }
   const hasArea = right - left > TOLERANCE_PX && bottom - top > TOLERANCE_PX;
   return hasArea ? { left, top, right, bottom } : null;
 }

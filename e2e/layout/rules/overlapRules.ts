@@ -19,18 +19,31 @@ import { getTextBoxes, isInToast, type Scene } from './scene';
 interface Item {
   element: Element;
   isControl: boolean;
-  /** The parts that are inside the window at the current scroll offsets. */
-  visibleBoxes: Box[];
+  isInToast: boolean;
   scrollContainer: Element | undefined;
+  /** Includes the parts that are scrolled out of view. */
+  contentBoxes: Box[];
+  visibleBoxes: Box[];
+}
+
+function clipBoxes(boxes: Box[], clippingElements: Element[]): Box[] {
+  const bounds = clippingElements.map(getBox);
+  return boxes.flatMap((box) => intersectBoxes([box, ...bounds]) ?? []);
 }
 
 function createItem(element: Element, boxes: Box[], isControl: boolean): Item {
-  const clipBoxes = [getViewportBox(), ...getAncestry(element).filter(clipsContent).map(getBox)];
+  const [scrollContainer] = getScrollContainers(element, VERTICAL_AXIS);
+  const clippingAncestors = getAncestry(element).filter(clipsContent);
+  const innerAncestors = clippingAncestors.filter(
+    (ancestor) => !ancestor.contains(scrollContainer ?? null),
+  );
   return {
     element,
     isControl,
-    visibleBoxes: boxes.flatMap((box) => intersectBoxes([box, ...clipBoxes]) ?? []),
-    scrollContainer: getScrollContainers(element, VERTICAL_AXIS)[0],
+    isInToast: isInToast(element),
+    scrollContainer,
+    contentBoxes: clipBoxes(boxes, innerAncestors),
+    visibleBoxes: clipBoxes(boxes, clippingAncestors),
   };
 }
 
@@ -41,13 +54,13 @@ function isBackdrop(control: Element): boolean {
   );
 }
 
-function listVisibleItems({ textRuns, controls }: Scene): Item[] {
+function listItems({ textRuns, controls }: Scene): Item[] {
   return [
     ...textRuns.map((textRun) => createItem(textRun.element, getTextBoxes(textRun), false)),
     ...controls
       .filter((control) => !isBackdrop(control))
       .map((control) => createItem(control, [getBox(control)], true)),
-  ].filter((item) => item.visibleBoxes.length > 0);
+  ];
 }
 
 /** Returns whether scrolling can move the `covered` part of `item` out from beneath `cover`. */
@@ -73,25 +86,36 @@ function isNested(outer: Item, inner: Item): boolean {
   );
 }
 
-function hasUnintendedOverlap(first: Item, second: Item): boolean {
-  if (isNested(first, second) || isNested(second, first)) return false;
-  if (isInToast(first.element) !== isInToast(second.element)) return false;
-
+function hasLastingOverlap(first: Item, second: Item): boolean {
+  if (first.scrollContainer === second.scrollContainer) {
+    return first.contentBoxes.some((firstBox) =>
+      second.contentBoxes.some((secondBox) => intersectBoxes([firstBox, secondBox]) !== null),
+    );
+  }
+  // Floating buttons and toolbars may cover content that can be scrolled clear.
   return first.visibleBoxes.some((firstBox) =>
     second.visibleBoxes.some((secondBox) => {
       const overlap = intersectBoxes([firstBox, secondBox]);
-      if (overlap === null) return false;
-      if (first.scrollContainer === second.scrollContainer) return true;
-      // Floating buttons and sticky headers may cover content that can be scrolled clear.
       return (
-        !canScrollClear(first, overlap, secondBox) && !canScrollClear(second, overlap, firstBox)
+        overlap !== null &&
+        !canScrollClear(first, overlap, secondBox) &&
+        !canScrollClear(second, overlap, firstBox)
       );
     }),
   );
 }
 
+function hasUnintendedOverlap(first: Item, second: Item): boolean {
+  return (
+    first.isInToast === second.isInToast &&
+    hasLastingOverlap(first, second) &&
+    !isNested(first, second) &&
+    !isNested(second, first)
+  );
+}
+
 export function findOverlaps(scene: Scene): string[] {
-  const items = listVisibleItems(scene);
+  const items = listItems(scene);
   return items.flatMap((first, index) =>
     items
       .slice(index + 1)
@@ -119,7 +143,7 @@ export function findSafeAreaIntrusions(scene: Scene): string[] {
     );
   }
 
-  return listVisibleItems(scene)
+  return listItems(scene)
     .filter(isBeneathSystemBar)
     .map(({ element }) => `${describeElement(element)} is beneath a system bar`);
 }
