@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CATEGORY_ICONS, CATEGORY_LABELS, type Category } from '../constants/categories';
-import { SPACING } from '../constants/layout';
-import { useIsStackedLayout } from '../hooks/useIsStackedLayout';
+import { RADIUS, SPACING } from '../constants/layout';
+import { createStylesHook } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+
+const DOT_SIZE = 2.5;
+const DETAIL_GAP = SPACING.md;
 
 interface CategoryLineProps {
   category: Category;
@@ -19,30 +22,41 @@ export function CategoryLine({
   details = [],
   hasReminder,
 }: CategoryLineProps): ReactNode {
-  // Stacked details wrap, and a separator would start their line.
-  const isStacked = useIsStackedLayout();
+  const styles = useStyles();
   return (
     <View style={styles.line}>
-      <Icon name={CATEGORY_ICONS[category]} size="xs" color={category} />
-      <AppText
-        variant="caption"
-        weight="semibold"
-        color={category}
-        style={isStacked && styles.spaced}
-      >
-        {CATEGORY_LABELS[category]}
-      </AppText>
-      {details.filter(Boolean).map((detail, index) => (
-        <AppText key={index} variant="caption" color="textMuted" style={isStacked && styles.spaced}>
-          {isStacked ? detail : `· ${detail}`}
+      <View style={styles.category}>
+        <Icon name={CATEGORY_ICONS[category]} size="xs" color={category} />
+        <AppText variant="caption" weight="semibold" color={category}>
+          {CATEGORY_LABELS[category]}
         </AppText>
+      </View>
+      {details.filter(Boolean).map((detail, index) => (
+        <View key={index} style={styles.detail}>
+          <View style={styles.dot} />
+          <AppText variant="caption" color="textMuted">
+            {detail}
+          </AppText>
+        </View>
       ))}
       {hasReminder && <Icon name="notifications" size="xs" color="textMuted" />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
-  spaced: { marginRight: SPACING.xs },
-});
+const WRAPPING_ROW = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' } as const;
+
+const useStyles = createStylesHook(({ colors }) => ({
+  // A dot is drawn in the gap before its detail, so it is clipped away at the start of a line.
+  line: { ...WRAPPING_ROW, columnGap: DETAIL_GAP, overflow: 'hidden' },
+  category: { ...WRAPPING_ROW, columnGap: SPACING.xs, maxWidth: '100%' },
+  detail: { justifyContent: 'center', maxWidth: '100%' },
+  dot: {
+    position: 'absolute',
+    left: -(DETAIL_GAP + DOT_SIZE) / 2,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.textMuted,
+  },
+}));

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { CATEGORIES } from '../../constants/categories';
-import { SCREEN_MARGIN, SPACING } from '../../constants/layout';
+import { SCREEN_MARGIN, SIZES, SPACING } from '../../constants/layout';
 import { useAppStore } from '../../hooks/useAppStore';
 import { FilterChip } from './FilterChip';
 
@@ -11,13 +12,16 @@ export function CategoryFilter({ isFloating = false }: { isFloating?: boolean })
   const categories = useAppStore('filter', (state) => state.filter.categories);
   const toggleCategory = useAppStore('filter', (state) => state.toggleCategory);
   const updateFilter = useAppStore('filter', (state) => state.updateFilter);
+  // On a tablet the column ends short of the screen's edge, where a cut-off chip looks broken.
+  const isWrapped = useSafeAreaFrame().width > SIZES.contentMaxWidth;
   return (
     <ScrollView
       horizontal
+      scrollEnabled={!isWrapped}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isWrapped && styles.wrapped]}
     >
       <FilterChip
         category={null}
@@ -40,5 +44,6 @@ export function CategoryFilter({ isFloating = false }: { isFloating?: boolean })
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  content: { columnGap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  wrapped: { width: SIZES.contentMaxWidth, flexWrap: 'wrap' },
 });

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useAppStore } from '../../hooks/useAppStore';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
 import { Dialog } from './Dialog';
 
 /** Shows the pending request of `useConfirmation`. */
@@ -20,16 +18,13 @@ export function ConfirmationDialog(): ReactNode {
     resolve,
   } = confirmation;
   return (
-    <Dialog title={title} onClose={() => resolve(false)}>
-      <AppText color="textMuted">{message}</AppText>
-      <ButtonRow>
-        <Button label={cancelLabel} variant="outlined" onPress={() => resolve(false)} />
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'filledDanger' : 'filled'}
-          onPress={() => resolve(true)}
-        />
-      </ButtonRow>
+    <Dialog title={title} message={message} onClose={() => resolve(false)}>
+      <Button label={cancelLabel} variant="outlined" onPress={() => resolve(false)} />
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'filledDanger' : 'filled'}
+        onPress={() => resolve(true)}
+      />
     </Dialog>
   );
 }

@@ -7,33 +7,41 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
+import { ButtonRow } from '../ButtonRow';
 import { Overlay } from './Overlay';
 
 interface DialogProps {
   title: string;
+  message: string;
   onClose: () => void;
+  /** The buttons, which stay in view while a long message scrolls. */
   children: ReactNode;
 }
 
 /** A centred modal card, open while it is mounted. */
-export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
+export function Dialog({ title, message, onClose, children }: DialogProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isStacked = useIsStackedLayout();
+  const paddingHorizontal = useIsStackedLayout() ? SPACING.lg : SPACING.xxl;
   useAnnouncement(title);
   return (
     <Overlay label={title} onClose={onClose}>
       <View style={[styles.centering, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <ScrollView
-          style={styles.card}
-          contentContainerStyle={[styles.content, isStacked && styles.narrowPadding]}
-          alwaysBounceVertical={false}
-        >
-          <AppText role="heading" variant="heading">
-            {title}
-          </AppText>
-          {children}
-        </ScrollView>
+        <View style={styles.card}>
+          <ScrollView
+            style={styles.scrollView}
+            contentContainerStyle={[styles.content, { paddingHorizontal }]}
+            alwaysBounceVertical={false}
+          >
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            <AppText color="textMuted">{message}</AppText>
+          </ScrollView>
+          <View style={[styles.buttons, { paddingHorizontal }]}>
+            <ButtonRow>{children}</ButtonRow>
+          </View>
+        </View>
       </View>
     </Overlay>
   );
@@ -48,7 +56,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   card: {
-    flexGrow: 0,
+    flexShrink: 1,
+    overflow: 'hidden',
     width: '100%',
     maxWidth: SIZES.dialogMaxWidth,
     borderRadius: RADIUS.sheet,
@@ -56,6 +65,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACING.lg, padding: SPACING.xxl },
-  narrowPadding: { paddingHorizontal: SPACING.lg },
+  scrollView: { flexGrow: 0 },
+  content: { gap: SPACING.md, paddingTop: SPACING.xxl },
+  buttons: { paddingVertical: SPACING.xl },
 }));

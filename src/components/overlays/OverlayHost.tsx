@@ -1,7 +1,6 @@
 import { PortalProvider } from '@gorhom/portal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { PALETTES } from '../../constants/colors';
@@ -10,11 +9,6 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { ThemeContext, useTheme } from '../../hooks/useTheme';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { ToastCard, type ToastCardProps } from './ToastCard';
-
-// Clears the tab bar and the add button.
-const TOAST_BOTTOM_OFFSET = 148;
-// Clears the tab bar only: any higher, a tall toast would cover the middle of the screen.
-const LARGE_TEXT_TOAST_BOTTOM_OFFSET = 88;
 
 /** A toast is dark in both themes, so that it stands out from the cards beneath it. */
 function DarkScheme({ children }: { children: ReactNode }): ReactNode {
@@ -35,8 +29,6 @@ const TOAST_RENDERERS = { success: renderToast, error: renderToast };
 /** Draws dialogs, sheets and toasts above `children`, inside the React tree and so beneath the lock. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const hasOverlay = useAppStore('overlay', (state) => state.overlayCount > 0);
-  const insets = useSafeAreaInsets();
-  const toastOffset = useTheme().isLargeText ? LARGE_TEXT_TOAST_BOTTOM_OFFSET : TOAST_BOTTOM_OFFSET;
   return (
     <View style={styles.layer}>
       <PortalProvider>
@@ -45,11 +37,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
         </View>
         <ConfirmationDialog />
       </PortalProvider>
-      <Toast
-        config={TOAST_RENDERERS}
-        position="bottom"
-        bottomOffset={insets.bottom + toastOffset}
-      />
+      <Toast config={TOAST_RENDERERS} position="bottom" bottomOffset={0} />
     </View>
   );
 }

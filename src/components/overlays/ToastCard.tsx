@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ToastConfigParams } from 'react-native-toast-message';
 
 import {
@@ -13,10 +14,15 @@ import {
 import type { ToastAction } from '../../hooks/toast';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
-import { createStylesHook } from '../../hooks/useTheme';
+import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
+
+// Clears the tab bar and the add button.
+const BOTTOM_OFFSET = 148;
+// Clears the tab bar only: any higher, a tall toast would cover the middle of the screen.
+const LARGE_TEXT_BOTTOM_OFFSET = 88;
 
 export type ToastCardProps = ToastConfigParams<{ action?: ToastAction }>;
 
@@ -30,13 +36,15 @@ export function ToastCard({
 }: ToastCardProps): ReactNode {
   const styles = useStyles();
   const isStacked = useIsStackedLayout();
+  const bottomOffset = useTheme().isLargeText ? LARGE_TEXT_BOTTOM_OFFSET : BOTTOM_OFFSET;
+  const marginBottom = useSafeAreaInsets().bottom + bottomOffset;
   const isError = type === 'error';
   useAnnouncement(isVisible ? [title, message].filter(Boolean).join('. ') : null);
   if (!title) return null;
 
   // A hidden toast stays mounted off screen.
   return (
-    <View aria-hidden={!isVisible} style={styles.margin}>
+    <View aria-hidden={!isVisible} style={[styles.margin, { marginBottom }]}>
       <View style={[styles.card, isStacked && styles.stacked]}>
         {!isStacked && (
           <Icon
