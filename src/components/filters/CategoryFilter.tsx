@@ -13,7 +13,8 @@ export function CategoryFilter({ isFloating = false }: { isFloating?: boolean })
   const toggleCategory = useAppStore('filter', (state) => state.toggleCategory);
   const updateFilter = useAppStore('filter', (state) => state.updateFilter);
   // On a tablet the column ends short of the screen's edge, where a cut-off chip looks broken.
-  const isWrapped = useSafeAreaFrame().width > SIZES.contentMaxWidth;
+  // Over the map, a second row would cover pins.
+  const isWrapped = useSafeAreaFrame().width > SIZES.contentMaxWidth && !isFloating;
   return (
     <ScrollView
       horizontal

@@ -8,6 +8,7 @@ import { CONTENT_COLUMN, SCREEN_MARGIN, SPACING } from '../../constants/layout';
 import { UNKNOWN_COUNTRY } from '../../domain/country';
 import { formatCount, formatInteger } from '../../domain/format';
 import type { SectionItem } from '../../domain/placeList';
+import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 
 interface CountryHeaderProps {
@@ -20,6 +21,7 @@ interface CountryHeaderProps {
 /** Its role is heading, not button, so that screen readers can step from country to country. */
 export function CountryHeader({ section, isStickyCopy, onPress }: CountryHeaderProps): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const { flag, name } = section.country ?? UNKNOWN_COUNTRY;
   return (
     <View aria-hidden={isStickyCopy} style={styles.background}>
@@ -30,14 +32,18 @@ export function CountryHeader({ section, isStickyCopy, onPress }: CountryHeaderP
         style={styles.header}
         onPress={onPress}
       >
-        <AppText variant="section" style={styles.flag}>
-          {flag}
-        </AppText>
-        <AppText variant="section">{name}</AppText>
+        <View style={[styles.country, isStacked && styles.wrapping]}>
+          <AppText variant="section" style={styles.flag}>
+            {flag}
+          </AppText>
+          <AppText variant="section">{name}</AppText>
+        </View>
         <Icon name="chevron-down" size="xs" color="textMuted" />
-        <AppText variant="caption" weight="medium" color="textMuted" style={styles.count}>
-          {formatInteger(section.placeCount)}
-        </AppText>
+        {!isStacked && (
+          <AppText variant="caption" weight="medium" color="textMuted" style={styles.count}>
+            {formatInteger(section.placeCount)}
+          </AppText>
+        )}
       </Touchable>
     </View>
   );
@@ -53,6 +59,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: SPACING.xs,
     paddingHorizontal: SCREEN_MARGIN + SPACING.xxs,
   },
+  country: { flexShrink: 1, flexDirection: 'row', columnGap: SPACING.sm },
+  wrapping: { flexWrap: 'wrap' },
   flag: { flexShrink: 0 },
   count: { flexShrink: 0, marginLeft: 'auto' },
 }));
