@@ -16,9 +16,23 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
 }));
 jest.mock('expo-network', () => ({
-  ...jest.requireActual('expo-network'),
+  addNetworkStateListener: () => ({ remove: jest.fn() }),
   getNetworkStateAsync: async () => ({ isConnected: true }),
 }));
+
+// The preset has no stub for these native modules.
+jest.mock('@maplibre/maplibre-react-native', () => ({
+  NetworkManager: { setConnected: jest.fn() },
+  Camera: 'Camera',
+  GeoJSONSource: 'GeoJSONSource',
+  Images: 'Images',
+  Layer: 'Layer',
+  Map: 'Map',
+}));
+Object.assign(globalThis.expo.modules, {
+  ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
+  ExpoNotificationChannelGroupManager: {},
+});
 
 const sqlite = createTestSqlite();
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
@@ -44,6 +58,22 @@ test('the registered component starts on Places', async () => {
   await renderRootComponent();
 
   expect(await screen.findByRole('heading', { name: 'Places' })).toBeVisible();
+});
+
+test('the Map tab opens', async () => {
+  await renderRootComponent();
+
+  await selectTab('Map');
+
+  expect(await screen.findByLabelText(/^Map with/)).toBeOnTheScreen();
+});
+
+test('the Settings tab opens', async () => {
+  await renderRootComponent();
+
+  await selectTab('Settings');
+
+  expect(screen.getByRole('switch', { name: 'App lock' })).toBeOnTheScreen();
 });
 
 test('a place is saved through the adapters', async () => {
