@@ -3,7 +3,7 @@ import type { Coordinates } from './geo';
 import { sanitizeLine } from './text';
 
 /** What a map link states without a network request. */
-export interface MapLink {
+interface MapLink {
   name: string | null;
   /** The position of the place itself. */
   coordinates: Coordinates | null;

@@ -6,7 +6,7 @@ import type { ImportReview } from '../domain/import/importReview';
 import type { ImportService } from '../services/importService';
 import type { PickedDocument } from '../types/documents';
 
-export type ImportStep =
+type ImportStep =
   | { status: 'reading' }
   | { status: 'unreadable'; errorMessage: string }
   /** `progress` is set while the places are being written, `errorMessage` after that failed. */

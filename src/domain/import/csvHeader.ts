@@ -55,11 +55,15 @@ function readHeaderRow(
   const headings = cells.map(normalizeHeading);
   const columnIndices = findColumnIndices(headings);
   // Takeout translates "Title,Note,URL,Tags,Comment", except for "URL".
+  const hasTakeoutOrder = headings[2] === 'url' && (columnIndices.get('name') ?? 0) === 0;
+  const hasTitleColumn = columnIndices.has('name')
+    ? headings.some((heading) => TITLE_HEADING_PATTERN.test(heading))
+    : hasTakeoutOrder;
   const isTakeoutList =
-    headings[2] === 'url' &&
-    (!columnIndices.has('name') || TITLE_HEADING_PATTERN.test(headings[0] ?? '')) &&
+    hasTitleColumn &&
+    columnIndices.has('url') &&
     [...columnIndices.keys()].every((field) => ['name', 'note', 'url', 'tags'].includes(field));
-  if (isTakeoutList) columnIndices.set('name', 0).set('note', 1);
+  if (isTakeoutList && hasTakeoutOrder) columnIndices.set('name', 0).set('note', 1);
   return { headings: cells.map((cell) => cell.trim()), columnIndices, isTakeoutList };
 }
 

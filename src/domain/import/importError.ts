@@ -25,7 +25,7 @@ const MESSAGES = {
   tooManyPlaces: `This file holds more than ${formatInteger(MAX_PLACE_COUNT)} places. Split it into smaller files.`,
 };
 
-export type ImportErrorCode = keyof typeof MESSAGES;
+type ImportErrorCode = keyof typeof MESSAGES;
 
 export class ImportError extends UserFacingError {
   readonly code: ImportErrorCode;

@@ -94,6 +94,14 @@ describe('a Takeout list', () => {
     ]);
   });
 
+  test('gives the same result with its columns in another order', async () => {
+    const url = 'https://maps.google.com/?cid=7';
+
+    expect(await parseCsv(`URL,Note,Title\n${url},Cake,Aida`)).toEqual(
+      await parseCsv(`Title,Note,URL\nAida,Cake,${url}`),
+    );
+  });
+
   test('takes the category from its name', async () => {
     const { places } = await parseCsv('Title,Note,URL\nAida,,https://maps.google.com/?cid=7');
 

@@ -9,7 +9,7 @@ const ADJACENT_OFFSETS = [0, -1, 1];
 
 type Candidate = Omit<PlaceFields, 'category'>;
 
-export interface SavedPlaceIndex {
+interface SavedPlaceIndex {
   hasDuplicate(place: Candidate): boolean;
 }
 

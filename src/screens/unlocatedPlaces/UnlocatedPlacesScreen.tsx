@@ -21,12 +21,12 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useFindLocation } from '../../hooks/useFindLocation';
 import type { StackScreenProps } from '../../types/routes';
 
-const NOTE_PREVIEW_LENGTH = 60;
+const NOTE_PREVIEW_LENGTH = 50;
 
 /** Rows of a Google list have no address, so only the note tells equal names apart. */
 function getNotePreview({ note }: Place): string {
-  const lines = note.split('\n').filter((line) => line !== '' && !line.startsWith('http'));
-  return truncateText(lines.join(' '), NOTE_PREVIEW_LENGTH);
+  const firstLine = note.split('\n').find((line) => !line.startsWith('http')) ?? '';
+  return truncateText(firstLine, NOTE_PREVIEW_LENGTH);
 }
 
 function UnlocatedPlaceList({ places }: { places: Place[] }): ReactNode {
