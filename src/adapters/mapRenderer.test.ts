@@ -11,20 +11,24 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
 }));
 jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
 jest.mock('expo-file-system', () => ({
-  File: jest.fn((uri) => ({ uri, exists: mockExistingUris.has(uri) })),
+  File: jest.fn((uri) => ({
+    uri,
+    get exists() {
+      return mockExistingUris.has(uri);
+    },
+  })),
 }));
 jest.mock('../services/glyphInstaller');
 
+const downloadAsync = jest.fn(async () => {
+  mockExistingUris.add(CACHE_URI);
+  return { localUri: CACHE_URI };
+});
+
 beforeEach(() => {
+  jest.clearAllMocks();
   mockExistingUris.clear();
-  // Like expo-asset, this copies the file only while `downloaded` is false.
-  const asset = {
-    async downloadAsync() {
-      if (!asset.downloaded) mockExistingUris.add(CACHE_URI);
-      return Object.assign(asset, { downloaded: true, localUri: CACHE_URI });
-    },
-  };
-  Asset.fromModule.mockReturnValue(asset);
+  Asset.fromModule.mockReturnValue({ downloadAsync });
 });
 
 test('the tile URL is the absolute path of the local file', async () => {
@@ -37,6 +41,14 @@ test('MapLibre is disconnected from the network', async () => {
   await mapRenderer.installBasemap();
 
   expect(NetworkManager.setConnected).toHaveBeenCalledWith(false);
+});
+
+test('the tile file is verified once while it exists', async () => {
+  await mapRenderer.installBasemap();
+
+  await mapRenderer.installBasemap();
+
+  expect(downloadAsync).toHaveBeenCalledTimes(1);
 });
 
 test('the tile file is copied again after the cache is cleared', async () => {

@@ -8,13 +8,13 @@ import type { MapRenderer } from '../types/map';
 import { fileStorage } from './fileStorage';
 import { NativeMapView } from './NativeMapView';
 
+let tileFile: File | undefined;
+
 /**
  * No network is involved in a release build. iOS returns the file in the app bundle. Android copies
  * it from the APK to the cache under its hash, and replaces a copy whose content does not match.
  */
 async function getAssetFile(asset: Asset): Promise<File> {
-  // Android can clear the cache while the app runs.
-  if (asset.localUri && !new File(asset.localUri).exists) asset.downloaded = false;
   const { localUri } = await asset.downloadAsync();
   if (!localUri) throw new Error(`Asset has no localUri: name=${asset.name}`);
   return new File(localUri);
@@ -25,7 +25,8 @@ export const mapRenderer: MapRenderer = {
 
   async installBasemap() {
     NetworkManager.setConnected(false);
-    const tileFile = await getAssetFile(Asset.fromModule(MAP_TILES_ASSET));
+    // Verifying the copy reads all of it, so this repeats only if Android has cleared the cache.
+    if (!tileFile?.exists) tileFile = await getAssetFile(Asset.fromModule(MAP_TILES_ASSET));
     const glyphAsset = Asset.fromModule(MAP_GLYPHS_ASSET);
     const glyphsUrl = await installGlyphs(fileStorage, {
       hash: String(glyphAsset.hash),

@@ -1,11 +1,17 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { CONTENT_COLUMN, RADIUS, SHADOWS, SPACING } from '../../constants/layout';
+import { BORDER_WIDTH, CONTENT_COLUMN, RADIUS, SHADOWS, SPACING } from '../../constants/layout';
 import { createStylesHook } from '../../hooks/useTheme';
 
+interface MapCardProps {
+  children: ReactNode;
+  /** Stays in view while `children` scroll. */
+  footer?: ReactNode;
+}
+
 /** A card that floats over a map. It scrolls when large text makes it too tall. */
-export function MapCard({ children }: { children: ReactNode }): ReactNode {
+export function MapCard({ children, footer }: MapCardProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.column}>
@@ -13,6 +19,7 @@ export function MapCard({ children }: { children: ReactNode }): ReactNode {
         <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
           {children}
         </ScrollView>
+        {footer}
       </View>
     </View>
   );
@@ -29,6 +36,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   card: {
     flexShrink: 1,
     borderRadius: RADIUS.card,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },

@@ -20,7 +20,7 @@ export function MapControls({ cameraStore, children }: MapControlsProps): ReactN
   const { isLargeText } = useTheme();
 
   return (
-    <View style={[styles.area, isCompact && styles.compactArea]}>
+    <View style={styles.area}>
       <View style={styles.legend}>
         {!(isCompact && isLargeText) && <ScaleBar cameraStore={cameraStore} />}
         <MapCredit />
@@ -36,15 +36,17 @@ const styles = StyleSheet.create({
   area: {
     flexGrow: 1,
     flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
+    // A row of buttons that does not fit beside the credit moves above it.
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
     gap: SPACING.sm,
     paddingVertical: SPACING.md,
     paddingHorizontal: SCREEN_MARGIN,
     pointerEvents: 'box-none',
   },
-  compactArea: { flexDirection: 'column', alignItems: 'stretch', justifyContent: 'flex-end' },
-  legend: { flexShrink: 1, alignItems: 'flex-start', gap: SPACING.sm, pointerEvents: 'none' },
+  legend: { flexGrow: 1, alignItems: 'flex-start', gap: SPACING.sm, pointerEvents: 'none' },
   buttons: { gap: SPACING.sm, pointerEvents: 'box-none' },
-  compactButtons: { flexDirection: 'row', justifyContent: 'flex-end' },
+  compactButtons: { flexDirection: 'row' },
 });

@@ -43,7 +43,9 @@ export function MapForeground({ mapPlaces, camera, selection }: MapForegroundPro
           <View style={styles.query}>
             <QueryFilter isFloating />
           </View>
-          <CategoryFilter isFloating />
+          <View style={styles.chips}>
+            <CategoryFilter isFloating />
+          </View>
         </View>
       )}
       {isStatusOnTop && status}
@@ -62,6 +64,7 @@ export function MapForeground({ mapPlaces, camera, selection }: MapForegroundPro
 }
 
 const styles = StyleSheet.create({
-  filters: { ...CONTENT_COLUMN, paddingBottom: SPACING.xs, pointerEvents: 'box-none' },
-  query: { marginVertical: SPACING.sm, marginHorizontal: SCREEN_MARGIN },
+  filters: { paddingBottom: SPACING.xs, pointerEvents: 'box-none' },
+  query: { ...CONTENT_COLUMN, marginVertical: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  chips: { alignSelf: 'center', maxWidth: '100%' },
 });

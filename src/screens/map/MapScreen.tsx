@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { MapCanvas } from '../../components/map/MapCanvas';
 import { Screen } from '../../components/Screen';
@@ -8,6 +8,7 @@ import { formatCount } from '../../domain/format';
 import type { Coordinates } from '../../domain/geo';
 import { hasActiveReminder } from '../../domain/place';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import type { TabParams } from '../../types/routes';
 import { MapForeground } from './MapForeground';
@@ -25,6 +26,11 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>): Re
   const camera = useMapCamera(mapPlaces);
   const selection = useMapSelection(places, camera, route.params);
   const { selectedPlace } = selection;
+  const refreshPosition = useAppStore('position', (state) => state.refreshPosition);
+
+  useEffect(() => {
+    if (isSelectedTab) void refreshPosition();
+  }, [isSelectedTab, refreshPosition]);
 
   function addPlaceAt(coordinates: Coordinates): void {
     haptics.playSelection();

@@ -5,9 +5,10 @@ import { ListRow } from '../../components/ListRow';
 import { BasemapNotice } from '../../components/map/BasemapNotice';
 import { MapCard } from '../../components/map/MapCard';
 import { MapNotice } from '../../components/map/MapNotice';
-import { formatCount } from '../../domain/format';
+import { formatCount, formatInteger } from '../../domain/format';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useIsMapCompact } from '../../hooks/useMapViewport';
 import type { MapPlaces } from './useMapPlaces';
 
 interface MapStatusProps {
@@ -19,6 +20,7 @@ interface MapStatusProps {
 export function MapStatus({ mapPlaces, onAddPlace }: MapStatusProps): ReactNode {
   const { places, unlocatedCount, hasSavedPlaces } = mapPlaces;
   const navigation = useAppNavigation();
+  const isCompact = useIsMapCompact();
   const clearFilter = useAppStore('filter', (state) => state.clearFilter);
   const isBasemapUnavailable = useAppStore('basemap', (state) => state.status === 'unavailable');
 
@@ -44,11 +46,15 @@ export function MapStatus({ mapPlaces, onAddPlace }: MapStatusProps): ReactNode 
     );
   }
   if (unlocatedCount === 0) return null;
+
+  const countText = isCompact
+    ? formatInteger(unlocatedCount)
+    : formatCount(unlocatedCount, 'place');
   return (
     <MapCard>
       <ListRow
         icon="help-circle-outline"
-        title={`${formatCount(unlocatedCount, 'place')} without a pin`}
+        title={`${countText} without a pin`}
         onPress={() => navigation.navigate('UnlocatedPlaces')}
       />
     </MapCard>

@@ -30,32 +30,33 @@ export function PlaceCallout({ place, selection }: PlaceCalloutProps): ReactNode
     selectPlace(spotPlaces.at((index + offset) % spotPlaces.length) ?? null);
   }
 
+  const pager = (
+    <View style={styles.pager}>
+      <IconButton
+        icon="arrow-back"
+        label="Previous place here"
+        color="accent"
+        onPress={() => selectNeighbor(-1)}
+      />
+      <AppText variant="label" color="textMuted" align="center">
+        {index + 1} of {spotPlaces.length} here
+      </AppText>
+      <IconButton
+        icon="arrow-forward"
+        label="Next place here"
+        color="accent"
+        onPress={() => selectNeighbor(1)}
+      />
+    </View>
+  );
+
   return (
-    <MapCard>
+    <MapCard footer={spotPlaces.length > 1 && pager}>
       <PlaceRow
         place={place}
         trailing={<Icon name="chevron-forward" color="textMuted" isFixedSize />}
         onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
       />
-      {spotPlaces.length > 1 && (
-        <View style={styles.pager}>
-          <IconButton
-            icon="arrow-back"
-            label="Previous place here"
-            color="accent"
-            onPress={() => selectNeighbor(-1)}
-          />
-          <AppText variant="label" color="textMuted" align="center">
-            {index + 1} of {spotPlaces.length} here
-          </AppText>
-          <IconButton
-            icon="arrow-forward"
-            label="Next place here"
-            color="accent"
-            onPress={() => selectNeighbor(1)}
-          />
-        </View>
-      )}
     </MapCard>
   );
 }

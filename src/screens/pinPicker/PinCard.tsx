@@ -1,35 +1,59 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { IconButton } from '../../components/IconButton';
 import { BasemapNotice } from '../../components/map/BasemapNotice';
+import { MapCard } from '../../components/map/MapCard';
 import { MapNotice } from '../../components/map/MapNotice';
+import { SPACING } from '../../constants/layout';
 import { formatCoordinates } from '../../domain/format';
 import type { Coordinates } from '../../domain/geo';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useIsMapCompact } from '../../hooks/useMapViewport';
 
 interface PinCardProps {
   pin: Coordinates | null;
-  canRemove: boolean;
-  /** Null removes the pin. */
-  onConfirm: (pin: Coordinates | null) => void;
+  onConfirm: () => void;
+  /** Absent when the form has no pin to remove. */
+  onRemove?: () => void;
 }
 
-export function PinCard({ pin, canRemove, onConfirm }: PinCardProps): ReactNode {
+export function PinCard({ pin, onConfirm, onRemove }: PinCardProps): ReactNode {
+  const isCompact = useIsMapCompact();
   const isBasemapUnavailable = useAppStore('basemap', (state) => state.status === 'unavailable');
 
-  if (pin) {
+  if (!pin && isBasemapUnavailable) return <BasemapNotice />;
+  if (!pin)
+    return <MapNotice title="Tap the map to drop a pin" message="Or search for an address." />;
+
+  if (isCompact) {
     return (
-      <MapNotice isStacked title={formatCoordinates(pin)} message="Tap the map to move the pin.">
-        <ButtonRow>
-          {canRemove && (
-            <Button label="Remove pin" variant="outlined" onPress={() => onConfirm(null)} />
-          )}
-          <Button label="Use this spot" onPress={() => onConfirm(pin)} />
-        </ButtonRow>
-      </MapNotice>
+      <MapCard>
+        <View style={styles.compactRow}>
+          {onRemove && <IconButton icon="trash-outline" label="Remove pin" onPress={onRemove} />}
+          <Button
+            label="Use this spot"
+            isCompact
+            style={styles.compactButton}
+            onPress={onConfirm}
+          />
+        </View>
+      </MapCard>
     );
   }
-  if (isBasemapUnavailable) return <BasemapNotice />;
-  return <MapNotice title="Tap the map to drop a pin" message="Or search for an address nearby." />;
+  return (
+    <MapNotice isStacked title={formatCoordinates(pin)} message="Tap the map to move the pin.">
+      <ButtonRow>
+        {onRemove && <Button label="Remove pin" variant="outlined" onPress={onRemove} />}
+        <Button label="Use this spot" onPress={onConfirm} />
+      </ButtonRow>
+    </MapNotice>
+  );
 }
+
+const styles = StyleSheet.create({
+  compactRow: { flexDirection: 'row', gap: SPACING.xs, padding: SPACING.sm },
+  compactButton: { flex: 1 },
+});

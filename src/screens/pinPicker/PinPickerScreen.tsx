@@ -73,7 +73,11 @@ export function PinPickerScreen({ route, navigation }: StackScreenProps<'PinPick
           <MapControls cameraStore={cameraStore}>
             <LocateButton label="Use my location" onLocate={movePinAndCamera} />
           </MapControls>
-          <PinCard pin={pin} canRemove={initialPin !== null} onConfirm={returnToForm} />
+          <PinCard
+            pin={pin}
+            onConfirm={() => returnToForm(pin)}
+            onRemove={initialPin ? () => returnToForm(null) : undefined}
+          />
           <View style={{ height: insets.bottom }} />
         </PinSearch>
       </View>
