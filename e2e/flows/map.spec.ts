@@ -30,6 +30,12 @@ async function countDrawnPlaces(page: Page) {
   return clusters.reduce((count, cluster) => count + cluster.point_count, pins.length);
 }
 
+async function expectLisbonCoordinates(page: Page) {
+  await expect(page.getByRole('textbox', { name: 'Coordinates' })).toHaveValue(
+    /^38\.716\d+, .9\.131/,
+  );
+}
+
 test('the basemap draws a country and its capital without a request to another host', async ({
   page,
   pageProblems,
@@ -112,9 +118,21 @@ test('a long press opens the form with the pressed coordinates', async ({ page }
   await getMap(page).hover();
   await page.mouse.down();
 
-  await expect(page.getByRole('textbox', { name: 'Coordinates' })).toHaveValue(
-    /^38\.716\d+, .9\.131/,
+  await expectLisbonCoordinates(page);
+});
+
+test('the pin picker returns the pressed coordinates to the form', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() =>
+    window.someplace.navigationRef.navigate('PlaceForm', { initialFields: {} }),
   );
+  await pressButton(page, 'Drop a pin');
+  await moveMap(page, { center: LISBON, zoom: 14 });
+
+  await getMap(page).click();
+  await pressButton(page, 'Use this spot');
+
+  await expectLisbonCoordinates(page);
 });
 
 test('a chip filters 5,000 clustered pins', async ({ page }) => {
