@@ -10,6 +10,7 @@ export interface ReminderState {
   /** The timestamp of the last notification, by place id. Null until loaded. */
   lastFiredTimes: Map<string, string> | null;
   loadLastFiredTimes(): Promise<void>;
+  retryRegistration(): Promise<void>;
 }
 
 export function createReminderStore({
@@ -20,6 +21,12 @@ export function createReminderStore({
   const store = createStore<ReminderState>((set) => ({
     status: { state: 'off' },
     lastFiredTimes: null,
+
+    retryRegistration() {
+      set({ status: { state: 'starting' } });
+      return reminderService.refreshReminders();
+    },
+
     // After a failure, the list of reminders omits the times.
     loadLastFiredTimes: () =>
       reminderService

@@ -1,15 +1,20 @@
 import type { ReactNode } from 'react';
 
 import { describeMissingRequirements } from '../../domain/reminderText';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useReminderActions } from '../../hooks/useReminderActions';
 import { useReminderStatus } from '../../hooks/useReminderStatus';
 import { useServices } from '../../hooks/useServices';
 import { RowNotice } from './RowNotice';
 
 /** Explains why reminders that the user turned on cannot fire. Otherwise it renders nothing. */
 export function ReminderNotice(): ReactNode {
-  const { linking, reminderService } = useServices();
+  const { linking } = useServices();
+  const { disableReminders } = useReminderActions();
   const status = useReminderStatus();
-  const retryAction = { label: 'Try again', onPress: reminderService.refreshReminders };
+  const retryRegistration = useAppStore('reminders', (state) => state.retryRegistration);
+  const retryAction = { label: 'Try again', onPress: retryRegistration };
+  const cancelAction = { label: 'Keep off', onPress: disableReminders };
 
   switch (status.state) {
     case 'blocked':
@@ -19,6 +24,7 @@ export function ReminderNotice(): ReactNode {
           title="Reminders need background location"
           message={describeMissingRequirements(status.missingRequirements)}
           action={{ label: 'Open settings', onPress: () => linking.openSettings() }}
+          secondaryAction={cancelAction}
         />
       );
     case 'failed':
@@ -28,6 +34,7 @@ export function ReminderNotice(): ReactNode {
           title="Reminders couldn’t start"
           message="Your phone reported an error. Your places are unchanged."
           action={retryAction}
+          secondaryAction={cancelAction}
         />
       );
     case 'awaitingPosition':

@@ -49,7 +49,7 @@ export function ReminderSetupSheet({ onClose }: { onClose: () => void }): ReactN
         />
       </RowGroup>
       <AppText variant="caption" color="textMuted">
-        Reminders run on your phone and don’t record your route.
+        Reminders never send your location anywhere.
       </AppText>
       <ButtonRow>
         <Button label="Not now" variant="outlined" onPress={onClose} />

@@ -15,7 +15,7 @@ function useLastNotificationLabel(placeId: string): string | null {
     const lastFiredAt = lastFiredTimes.get(placeId);
     return lastFiredAt
       ? `Last reminder: ${formatDayAndTime(lastFiredAt, clock.now(), locale.languageTag)}`
-      : 'No reminder sent yet';
+      : 'Not reminded yet';
   });
 }
 
