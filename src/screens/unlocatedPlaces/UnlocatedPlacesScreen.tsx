@@ -17,6 +17,7 @@ import { formatCount } from '../../domain/format';
 import { hasCoordinates } from '../../domain/geo';
 import { truncateText } from '../../domain/import/noteText';
 import type { Place } from '../../domain/place';
+import type { RowItem } from '../../domain/placeList';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFindLocation } from '../../hooks/useFindLocation';
 import type { StackScreenProps } from '../../types/routes';
@@ -32,16 +33,24 @@ function getNotePreview({ note }: Place): string {
 function UnlocatedPlaceList({ places }: { places: Place[] }): ReactNode {
   const findLocation = useFindLocation();
   const insets = useSafeAreaInsets();
+  // FlashList does not render a row again when only its index changes.
+  const rows = places.map((place, index): RowItem => ({
+    type: 'row',
+    place,
+    isFirstInGroup: index === 0,
+    isLastInGroup: index === places.length - 1,
+  }));
 
-  function renderItem({ item, index }: ListRenderItemInfo<Place>): ReactElement {
+  function renderItem({ item }: ListRenderItemInfo<RowItem>): ReactElement {
+    const { place, isFirstInGroup, isLastInGroup } = item;
     return (
-      <RowFrame isFirstInGroup={index === 0} isLastInGroup={index === places.length - 1}>
+      <RowFrame isFirstInGroup={isFirstInGroup} isLastInGroup={isLastInGroup}>
         <PlaceRow
-          place={item}
-          detail={item.address ?? getNotePreview(item)}
+          place={place}
+          detail={place.address ?? getNotePreview(place)}
           accessibilityHint="Searches for its location"
           trailing={<Icon name="search-outline" color="accent" isFixedSize />}
-          onPress={() => findLocation(item)}
+          onPress={() => findLocation(place)}
         />
       </RowFrame>
     );
@@ -49,9 +58,9 @@ function UnlocatedPlaceList({ places }: { places: Place[] }): ReactNode {
 
   return (
     <FlashList
-      data={places}
+      data={rows}
       renderItem={renderItem}
-      keyExtractor={(place) => place.id}
+      keyExtractor={(row) => row.place.id}
       contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xxl }}
       ListHeaderComponent={
         <AppText color="textMuted" style={styles.introduction}>
