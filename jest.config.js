@@ -47,7 +47,9 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first screen test also transpiles React Native.
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...nodeConfig,

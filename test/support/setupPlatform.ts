@@ -1,4 +1,9 @@
+import { Platform } from 'react-native';
+
 import './xmlHttpRequest';
+
+// Animations end at once, so that none updates a component after its test has finished.
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 
 jest.mock(
   'react-native-safe-area-context',
