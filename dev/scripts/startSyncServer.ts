@@ -10,6 +10,8 @@ export async function startSyncServer(): Promise<MemoryServer> {
   let fault = 'none';
 
   server.interceptRequest = ({ method, path, body }) => {
+    // The log holds every request body, and the preview does not read it.
+    server.requests = [];
     if (path === SYNC_FAULT_PATH) {
       if (method === 'PUT') fault = body.toString();
       return { status: 200, body: fault };

@@ -11,6 +11,8 @@ const NOT_FOUND = 404;
 const METHOD_NOT_ALLOWED = 405;
 const CONFLICT = 409;
 
+const LISTING_BYTES_PER_FILE = 400;
+
 // nginx and sabre/dav derive the ETag from the size and the modification time in whole seconds.
 const ETAG_AMBIGUITY_MS = 2 * SECOND_MS;
 
@@ -27,7 +29,7 @@ export interface TextDownload {
 export interface WebDavClient {
   getEtag(path: string): Promise<string | null>;
   /** Lists the directory, after creating it and its parents if it is missing. */
-  openDirectory(path: string): Promise<DirectoryListing>;
+  openDirectory(path: string, expectedFileCount?: number): Promise<DirectoryListing>;
   downloadText(path: string, byteCount: number): Promise<TextDownload | null>;
   downloadBytes(path: string, byteCount: number): Promise<Uint8Array | null>;
   /** Asks the server to refuse the write unless the file is still `replacedVersion`. */
@@ -55,12 +57,13 @@ function buildPreconditionHeaders(replacedVersion: TextDownload | null): Record<
 export function createWebDavClient(account: SyncAccount, signal?: AbortSignal): WebDavClient {
   const sendRequest = createRequestSender(account, signal);
 
-  async function listDirectory(url: string): Promise<DirectoryListing | null> {
+  async function listDirectory(url: string, fileCount = 0): Promise<DirectoryListing | null> {
     const { status, data } = await sendRequest<string>({
       method: 'PROPFIND',
       url,
       headers: { Depth: '1', 'Content-Type': 'application/xml; charset=utf-8' },
       data: PROPFIND_BODY,
+      byteCount: fileCount * LISTING_BYTES_PER_FILE,
       allowedStatuses: [NOT_FOUND],
     });
     if (status === NOT_FOUND) return null;
@@ -88,9 +91,9 @@ export function createWebDavClient(account: SyncAccount, signal?: AbortSignal): 
       return response.status === NOT_FOUND ? null : getNormalizedEtag(response);
     },
 
-    async openDirectory(path) {
+    async openDirectory(path, expectedFileCount) {
       const url = account.url + path;
-      const existingListing = await listDirectory(url);
+      const existingListing = await listDirectory(url, expectedFileCount);
       if (existingListing) return existingListing;
       await createDirectory(url);
       const listing = await listDirectory(url);

@@ -82,6 +82,7 @@ describe.each([
     ],
     ['/cloud/index.php/apps/files/?dir=/', 'ada', '/cloud/remote.php/dav/files/ada/Someplace/'],
     ['/settings/user/security', 'ada@example.org', '/remote.php/webdav/Someplace/'],
+    ['/apps/files/', ' ada\ud83d', '/remote.php/dav/files/ada/Someplace/'],
     ['/apps/files/', '', '/remote.php/webdav/Someplace/'],
   ])('the Nextcloud page %s of user %j suggests %s', (path, username, expectedPath) => {
     expect(suggestNextcloudUrl(`example.org${path}`, username)).toBe(

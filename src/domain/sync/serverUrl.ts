@@ -1,5 +1,6 @@
 import ipaddr from 'ipaddr.js';
 
+import { sanitizeLine } from '../text';
 import { PLACES_FILE_NAME } from './placesFile';
 
 const SCHEME = /^([a-z][a-z\d+.-]*):\/\//i;
@@ -98,7 +99,7 @@ export function suggestNextcloudUrl(text: string, username: string): string | nu
   if (pageIndex === -1 || path.includes('/remote.php/')) return null;
 
   // dav/files needs the user id, which an email login does not reveal. webdav needs none.
-  const userId = username.includes('@') ? '' : username.trim();
+  const userId = username.includes('@') ? '' : sanitizeLine(username);
   const endpoint = userId ? ['dav', 'files', userId] : ['webdav'];
   const directory = url.searchParams.get('dir')?.replace(/^\/+/, '') || NEXTCLOUD_DEFAULT_DIRECTORY;
   const webDavPath = buildDirectoryPath(['remote.php', ...endpoint, ...directory.split('/')]);

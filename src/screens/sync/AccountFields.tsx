@@ -53,7 +53,7 @@ export function AccountFields({ isReadOnly, isPasswordRejected }: AccountFieldsP
       <AccountField
         name="url"
         label="Server URL"
-        placeholder="cloud.example.org/dav"
+        placeholder="cloud.example.org"
         inputMode="url"
         // A long address wraps, and Return still moves to the next field.
         multiline
@@ -85,6 +85,8 @@ export function AccountFields({ isReadOnly, isPasswordRejected }: AccountFieldsP
         name="password"
         label="App password"
         placeholder={hasSavedPassword ? SAVED_PASSWORD_PLACEHOLDER : undefined}
+        hint={hasSavedPassword ? null : 'Kept in this phone’s secure storage.'}
+        accessibilityHint={hasSavedPassword ? 'Leave empty to keep the saved password.' : undefined}
         autoComplete="current-password"
         enterKeyHint="done"
         secureTextEntry={!isPasswordVisible}

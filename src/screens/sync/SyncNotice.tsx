@@ -17,7 +17,7 @@ const NOTICES = {
     tone: 'info',
     icon: 'cloud',
     title: 'Same places on all your devices',
-    message: 'Sync through your own WebDAV server, such as Nextcloud. Everything works without it.',
+    message: 'Sync is optional and uses your own WebDAV server, such as Nextcloud.',
   },
   testing: { ...WAITING_NOTICE, title: 'Testing the connection' },
   connecting: { ...WAITING_NOTICE, title: 'Connecting' },

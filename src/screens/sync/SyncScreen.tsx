@@ -48,7 +48,7 @@ export function SyncScreen(): ReactNode {
         </FormProvider>
         <ButtonRow>
           <Button
-            label="Test connection"
+            label={isTesting ? 'Testing…' : 'Test connection'}
             variant="outlined"
             isBusy={isTesting}
             disabled={isConnecting}

@@ -1,7 +1,7 @@
 export const CLEARTEXT_CONFIRMATION = {
   title: 'Connect without encryption?',
   message:
-    'Others on this network could read your password and places. On another Wi-Fi this address may be a stranger’s, so Someplace will sync only when you tap Sync now.',
+    'Others on the network could read your password and places. Sync will run only when you tap Sync now: do that on your own Wi-Fi.',
   confirmLabel: 'Connect',
 };
 

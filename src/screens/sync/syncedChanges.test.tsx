@@ -1,20 +1,24 @@
 import { screen } from '@testing-library/react-native';
 
 import { SYNC_LOGIN } from '../../../dev/syncLogin';
-import { renderApp } from '../../../test/support/renderApp';
+import { LISBON } from '../../../test/support/factories';
+import { getPinLabels } from '../../../test/support/map';
+import { grantReminderPermissions } from '../../../test/support/reminderContext';
+import { createTestDevice, renderApp } from '../../../test/support/renderApp';
 import {
   enterText,
   openPlace,
   performAction,
   pressButton,
+  selectTab,
 } from '../../../test/support/userActions';
 import { createSyncFixture } from '../../../test/support/webdav/syncFixture';
 
-async function renderDetailOfSyncedPlace() {
+async function renderDetailOfSyncedPlace(appOptions = {}) {
   const { server, tablet } = await createSyncFixture();
   const place = await tablet.addPlace('Night Owl');
   await tablet.syncNow();
-  const { syncService, placeRepository } = (await renderApp()).services;
+  const { syncService, placeRepository } = (await renderApp(appOptions)).services;
   await performAction(() => syncService.connect({ url: server.url, ...SYNC_LOGIN }));
   await performAction(syncService.syncNow);
   await openPlace('Night Owl');
@@ -35,6 +39,27 @@ test('a synced edit reaches the open detail screen', async () => {
   await syncRemoteEdit({ note: 'Closed on Mondays' });
 
   expect(screen.getByText('Closed on Mondays')).toBeOnTheScreen();
+});
+
+test('a synced location reaches the open map', async () => {
+  const { syncRemoteEdit } = await renderDetailOfSyncedPlace();
+  await pressButton('Back');
+  await selectTab('Map');
+
+  await syncRemoteEdit(LISBON);
+
+  expect(getPinLabels()).toEqual(['Night Owl (attraction)']);
+});
+
+test('a synced reminder is registered as a geofence', async () => {
+  const device = createTestDevice();
+  grantReminderPermissions(device);
+  const settings = { remindersEnabled: true };
+  const { syncRemoteEdit } = await renderDetailOfSyncedPlace({ device, settings });
+
+  await syncRemoteEdit({ ...LISBON, remind: true });
+
+  expect(await device.geofencing.getRegions()).toMatchObject([{ latitude: LISBON.lat }]);
 });
 
 test('saving an open form keeps a synced edit of another field', async () => {

@@ -11,9 +11,12 @@ const MAX_FAILURE_COUNT = 3;
 /** The photo files on the server, by path. */
 export type RemotePhotos = DirectoryListing;
 
-export async function listRemotePhotos({ client }: SyncContext): Promise<RemotePhotos> {
+export async function listRemotePhotos(
+  { client }: SyncContext,
+  expectedCount: number,
+): Promise<RemotePhotos> {
   const directory = `${PHOTO_DIRECTORY}/`;
-  const listing = await client.openDirectory(directory);
+  const listing = await client.openDirectory(directory, expectedCount);
   return new Map([...listing].map(([fileName, size]) => [directory + fileName, size]));
 }
 

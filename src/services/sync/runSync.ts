@@ -50,7 +50,8 @@ async function downloadAndMerge(context: SyncContext): Promise<MergedState> {
   const revision = remote.download?.etag ?? UNKNOWN_REVISION;
   const mergedAt = context.clock.now();
   const merge = await context.syncRepository.mergeRemoteFile(remote.file, revision, mergedAt);
-  return { ...merge, remote, remotePhotos: await listRemotePhotos(context), revision, mergedAt };
+  const remotePhotos = await listRemotePhotos(context, remote.file.photos.length);
+  return { ...merge, remote, remotePhotos, revision, mergedAt };
 }
 
 /** Returns whether the remote file had to be replaced. */

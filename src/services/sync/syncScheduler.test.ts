@@ -86,6 +86,14 @@ test.each([
   expect(await countSyncs(() => network.state.setState({ isConnected: true }))).toBe(expectedCount);
 });
 
+test('a repeated connection event starts no sync', async () => {
+  const { network, countSyncs } = await startScheduler({ outcome: 'transientError' });
+  network.state.setState({ isConnected: true });
+  await setImmediate();
+
+  expect(await countSyncs(() => network.state.setState({ isConnected: true }))).toBe(0);
+});
+
 test('an upload is verified by another sync after 5 s', async () => {
   const { countSyncsWithin } = await startScheduler({ outcome: 'uploaded' });
 

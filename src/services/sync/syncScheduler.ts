@@ -28,6 +28,7 @@ export function createSyncScheduler(options: SyncSchedulerOptions): SyncSchedule
   let cancelEditTimer: CancelTimer | undefined;
   let cancelFollowUpTimer: CancelTimer | undefined;
   let failureCount = 0;
+  let wasConnected = false;
   /** True after an edit and after a sync that did not complete. */
   let isSyncPending = false;
   /** iOS also becomes active after a system prompt, which is no return to the foreground. */
@@ -73,6 +74,12 @@ export function createSyncScheduler(options: SyncSchedulerOptions): SyncSchedule
     }
   }
 
+  function handleNetworkState(isConnected: boolean): void {
+    // A repeated event for the same state must not bypass the retry delay.
+    if (isConnected && !wasConnected && isSyncPending) requestAutomaticSync();
+    wasConnected = isConnected;
+  }
+
   return {
     syncNow: () => requestSync('manual'),
 
@@ -80,9 +87,7 @@ export function createSyncScheduler(options: SyncSchedulerOptions): SyncSchedule
       placeRepository.subscribe(({ origin }) => {
         if (origin === 'local') handleEdit();
       });
-      network.subscribe((isConnected) => {
-        if (isConnected && isSyncPending) requestAutomaticSync();
-      });
+      network.subscribe(handleNetworkState);
       appState.subscribe(handleAppStatus);
       handleAppStatus(appState.getStatus());
     },
