@@ -1,21 +1,28 @@
-import { notificationAsync, selectionAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 
 import { haptics } from './haptics';
 
+const mockPlayEffect = jest.fn(async (_effect) => {});
+
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
-  notificationAsync: jest.fn(async () => {}),
-  selectionAsync: jest.fn(async () => {}),
+  notificationAsync: (type) => mockPlayEffect(type),
+  performAndroidHapticsAsync: (type) => mockPlayEffect(type),
+  selectionAsync: () => mockPlayEffect('selection'),
 }));
 
-test('playSuccess plays the success notification', () => {
+test('playSuccess plays a system effect of the platform', () => {
   haptics.playSuccess();
 
-  expect(notificationAsync).toHaveBeenCalledWith('success');
+  expect(mockPlayEffect).toHaveBeenLastCalledWith(
+    Platform.select({ ios: 'success', android: 'virtual-key' }),
+  );
 });
 
-test('playSelection plays the selection feedback', () => {
+test('playSelection plays a system effect of the platform', () => {
   haptics.playSelection();
 
-  expect(selectionAsync).toHaveBeenCalledTimes(1);
+  expect(mockPlayEffect).toHaveBeenLastCalledWith(
+    Platform.select({ ios: 'selection', android: 'clock-tick' }),
+  );
 });
