@@ -3,12 +3,23 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { network } from './network';
 
 jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network'),
   addNetworkStateListener: jest.fn(),
   getNetworkStateAsync: jest.fn(),
 }));
 
 test('a LAN without internet access counts as connected', async () => {
-  getNetworkStateAsync.mockResolvedValue({ isConnected: true, isInternetReachable: false });
+  getNetworkStateAsync.mockResolvedValue({
+    type: 'WIFI',
+    isConnected: true,
+    isInternetReachable: false,
+  });
+
+  expect(await network.isConnected()).toBe(true);
+});
+
+test('a network of an unknown type counts as connected', async () => {
+  getNetworkStateAsync.mockResolvedValue({ type: 'UNKNOWN', isConnected: false });
 
   expect(await network.isConnected()).toBe(true);
 });
@@ -18,7 +29,7 @@ test('a lost connection is emitted', () => {
   network.subscribe(listener);
   const [nativeListener] = addNetworkStateListener.mock.lastCall;
 
-  nativeListener({ isConnected: false });
+  nativeListener({ type: 'NONE', isConnected: false });
 
   expect(listener).toHaveBeenCalledWith(false);
 });

@@ -1,12 +1,17 @@
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import * as Network from 'expo-network';
 
 import type { NetworkState } from '../types/system';
 
 // `isInternetReachable` is not used: on Android it is false on a LAN without internet access.
+function hasConnection({ type }: Network.NetworkState): boolean {
+  // Android reports `isConnected: false` with the UNKNOWN type, for example on a USB network.
+  return type !== Network.NetworkStateType.NONE;
+}
+
 export const network: NetworkState = {
-  isConnected: async () => (await getNetworkStateAsync()).isConnected ?? true,
+  isConnected: async () => hasConnection(await Network.getNetworkStateAsync()),
   subscribe(listener) {
-    const subscription = addNetworkStateListener((state) => listener(state.isConnected ?? true));
+    const subscription = Network.addNetworkStateListener((state) => listener(hasConnection(state)));
     return () => subscription.remove();
   },
 };
