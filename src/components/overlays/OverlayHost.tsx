@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { PALETTES } from '../../constants/colors';
+import { SPACING } from '../../constants/layout';
 import type { Theme } from '../../domain/theme';
 import { useAppStore } from '../../hooks/useAppStore';
 import { ThemeContext, useTheme } from '../../hooks/useTheme';
@@ -37,7 +38,13 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
         </View>
         <ConfirmationDialog />
       </PortalProvider>
-      <Toast config={TOAST_RENDERERS} position="bottom" bottomOffset={0} />
+      <Toast
+        config={TOAST_RENDERERS}
+        position="bottom"
+        bottomOffset={SPACING.md}
+        // The library avoids the keyboard on iOS only, so ToastCard does it for both platforms.
+        avoidKeyboard={false}
+      />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ToastConfigParams } from 'react-native-toast-message';
 
@@ -37,7 +38,8 @@ export function ToastCard({
   const styles = useStyles();
   const isStacked = useIsStackedLayout();
   const bottomOffset = useTheme().isLargeText ? LARGE_TEXT_BOTTOM_OFFSET : BOTTOM_OFFSET;
-  const marginBottom = useSafeAreaInsets().bottom + bottomOffset;
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const marginBottom = Math.max(useSafeAreaInsets().bottom + bottomOffset, keyboardHeight);
   const isError = type === 'error';
   useAnnouncement(isVisible ? [title, message].filter(Boolean).join('. ') : null);
   if (!title) return null;
@@ -52,7 +54,7 @@ export function ToastCard({
             color={isError ? 'danger' : 'success'}
           />
         )}
-        <View style={styles.texts}>
+        <View style={[styles.texts, isStacked && styles.stackedTexts]}>
           <AppText role="alert" variant="label">
             {title}
           </AppText>
@@ -67,6 +69,8 @@ export function ToastCard({
             label={action.label}
             variant="text"
             isCompact
+            // The toast's swipe responder would cancel a tap that moves by more than 2 points.
+            cancelable={false}
             style={styles.action}
             onPress={() => {
               hide();
@@ -94,6 +98,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     boxShadow: SHADOWS.floating,
   },
   stacked: { flexWrap: 'wrap' },
-  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
+  texts: { flex: 1, paddingVertical: SPACING.md },
+  // Yoga gives a row's only flexible child a basis of 0, so its text would not cause a wrap.
+  stackedTexts: { flexBasis: '100%' },
   action: { marginLeft: 'auto', marginRight: -SPACING.md },
 }));
