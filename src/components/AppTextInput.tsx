@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { SIZES, SPACING } from '../constants/layout';
 import { getFontStyle } from '../domain/theme';
@@ -17,6 +17,9 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
     <TextInput
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      // iOS takes both colours from this prop. Android would paint it opaque behind a selection.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
       keyboardAppearance={scheme}
       {...inputProps}
       allowFontScaling={false}
