@@ -9,6 +9,7 @@ import {
   queryPlaceRow,
   selectTab,
 } from '../test/support/userActions';
+import { navigationRef } from './navigation/navigationRef';
 
 const places = [createPlace({ name: 'Night Owl' })];
 
@@ -71,4 +72,15 @@ test('About links to the source code', async () => {
   await pressControl('link', /^Source code/);
 
   expect(device.linking.openUrl).toHaveBeenCalledWith(device.appInfo.sourceUrl);
+});
+
+test.each([
+  ['PlaceForm', undefined],
+  ['PinPicker', { initialPin: null, category: 'cafe' }],
+])('the back swipe of %s starts only at the edge', async (routeName, params) => {
+  await renderApp();
+
+  await navigateTo(routeName, params);
+
+  expect(navigationRef.getCurrentOptions()).toMatchObject({ fullScreenGestureEnabled: false });
 });

@@ -26,6 +26,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+// Since iOS 26, a swipe to the right anywhere goes back, which competes with a slider or a map.
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 // The navigator paints these colours behind a screen transition.
 function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
   return {
@@ -42,8 +45,8 @@ export function AppNavigator(): ReactNode {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
-        <Stack.Screen name="PlaceForm" component={PlaceFormScreen} />
-        <Stack.Screen name="PinPicker" component={PinPickerScreen} />
+        <Stack.Screen name="PlaceForm" component={PlaceFormScreen} options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="PinPicker" component={PinPickerScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen
           name="PhotoViewer"
           component={PhotoViewerScreen}
