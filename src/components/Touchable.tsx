@@ -9,6 +9,9 @@ import {
 
 import { OPACITY, SIZES } from '../constants/layout';
 
+// Without a delay, a row flashes its pressed state at the start of every scroll.
+const PRESSED_STATE_DELAY_MS = 70;
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -19,6 +22,7 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNo
   return (
     <Pressable
       role="button"
+      unstable_pressDelay={PRESSED_STATE_DELAY_MS}
       {...pressableProps}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />

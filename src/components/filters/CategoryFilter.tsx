@@ -20,6 +20,8 @@ export function CategoryFilter({ isFloating = false }: { isFloating?: boolean })
       horizontal
       scrollEnabled={!isWrapped}
       showsHorizontalScrollIndicator={false}
+      // On an iPhone, a tap on the status bar works only if a single scroll view accepts it.
+      scrollsToTop={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
       contentContainerStyle={[styles.content, isWrapped && styles.wrapped]}
