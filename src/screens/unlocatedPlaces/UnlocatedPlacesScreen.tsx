@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { ListCell } from '../../components/ListCell';
 import { PlaceRow } from '../../components/PlaceRow';
 import { RowFrame } from '../../components/RowFrame';
 import { Screen } from '../../components/Screen';
@@ -60,6 +61,7 @@ function UnlocatedPlaceList({ places }: { places: Place[] }): ReactNode {
     <FlashList
       data={rows}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={(row) => row.place.id}
       contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xxl }}
       ListHeaderComponent={
