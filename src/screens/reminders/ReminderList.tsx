@@ -2,30 +2,31 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GroupedListItem } from '../../components/GroupedListItem';
+import { RowFrame } from '../../components/RowFrame';
 import { SPACING } from '../../constants/layout';
 import type { PlaceEntry } from '../../domain/placeIndex';
-import { sortEntries } from '../../domain/placeList';
+import { buildPlaceList, sortEntries, type RowItem } from '../../domain/placeList';
 import { useAppStore } from '../../hooks/useAppStore';
 import { ReminderListHeader } from './ReminderListHeader';
 import { ReminderListRow } from './ReminderListRow';
 
+function renderRow({ item }: ListRenderItemInfo<RowItem>): ReactElement {
+  return (
+    <RowFrame isFirstInGroup={item.isFirstInGroup} isLastInGroup={item.isLastInGroup}>
+      <ReminderListRow place={item.place} />
+    </RowFrame>
+  );
+}
+
 export function ReminderList({ entries }: { entries: PlaceEntry[] }): ReactNode {
   const insets = useSafeAreaInsets();
   const position = useAppStore('position', (state) => state.position);
-
-  function renderItem({ item, index }: ListRenderItemInfo<PlaceEntry>): ReactElement {
-    return (
-      <GroupedListItem isFirstInGroup={index === 0} isLastInGroup={index === entries.length - 1}>
-        <ReminderListRow place={item.place} />
-      </GroupedListItem>
-    );
-  }
+  const { items } = buildPlaceList(sortEntries(entries, 'nearest', position), 'nearest');
 
   return (
     <FlashList
-      data={sortEntries(entries, 'nearest', position)}
-      renderItem={renderItem}
+      data={items.filter((item) => item.type === 'row')}
+      renderItem={renderRow}
       keyExtractor={({ place }) => place.id}
       // A scroll anchor would follow the first row when a new position reorders the list.
       maintainVisibleContentPosition={{ disabled: true }}
