@@ -79,8 +79,10 @@ export function readFeature(feature: unknown): FileEntry {
   const point = isRecord(feature.geometry) ? findPoint(feature.geometry) : {};
   if (!point) return { name, reason: 'notPoint' };
   const position = readPosition(point.coordinates);
-  const tags = readTags(properties);
+  const exportedPlace = readExportedPlace(properties, position);
+  if (exportedPlace) return { exportedPlace };
 
+  const tags = readTags(properties);
   return {
     name,
     position,
@@ -92,6 +94,5 @@ export function readFeature(feature: unknown): FileEntry {
     // Takeout's Reviews.json lists places where the user has been.
     visited: parseBoolean(properties.get('visited')) || properties.has('fivestarratingpublished'),
     createdAt: getText(properties, 'createdat', 'published', 'date', 'time', 'timestamp'),
-    exportedPlace: readExportedPlace(properties, position),
   };
 }

@@ -52,7 +52,7 @@ export async function readPlaces(
   for (const entry of await readEntries(fileName, source)) {
     if ('reason' in entry) {
       skippedEntries.push(entry);
-    } else if (entry.exportedPlace) {
+    } else if ('exportedPlace' in entry) {
       exportedPlaces.push(entry.exportedPlace);
     } else {
       const result = convertEntry(entry);

@@ -80,6 +80,7 @@ test.each([
   ['<![CDATA[<style>p{}</style><img src="a.png"><br>Terrace]]>', 'Terrace'],
   ['<![CDATA[Ask for <the window> if < 4]]>', 'Ask for <the window> if < 4'],
   ['Fish & chips', 'Fish & chips'],
+  ['Go <b>early</b> today', 'Go early today'],
 ])('the description %s becomes the note %j', async (description, expected) => {
   expect((await parsePlacemark(`<description>${description}</description>`)).note).toBe(expected);
 });
@@ -106,4 +107,41 @@ test('a waypoint without a latitude is skipped and reported', async () => {
   );
 
   expect(skippedEntries).toEqual([{ name: 'Aida', reason: 'invalidCoordinates' }]);
+});
+
+test('a file that ends at any point inside its root element is refused', async () => {
+  const xml = `<kml id="1"><Placemark><name><![CDATA[Aida]]></name><open/>${POINT}</Placemark></kml>`;
+
+  for (let length = '<kml '.length; length < xml.length - '>'.length; length += 1) {
+    await expect(parseText('map.kml', xml.slice(0, length))).rejects.toMatchObject({
+      code: 'damaged',
+    });
+  }
+});
+
+test('elements nested 100,000 deep are refused', async () => {
+  const result = parseKml('<Folder>'.repeat(100_000) + '</Folder>'.repeat(100_000));
+
+  await expect(result).rejects.toMatchObject({ code: 'damaged' });
+});
+
+test('the category comes from the icon of a shared style', async () => {
+  const { places } = await parseKml(`
+    <Placemark><name>Aida</name><styleUrl>#pair</styleUrl></Placemark>
+    <StyleMap id="pair"><Pair><key>normal</key><styleUrl>#normal</styleUrl></Pair></StyleMap>
+    <Style id="normal"><IconStyle><Icon><href>shapes/hotel.png</href></Icon></IconStyle></Style>`);
+
+  expect(places).toMatchObject([{ category: 'hotel' }]);
+});
+
+test.each([
+  [
+    'Data',
+    '<Data name="Address"><displayName>Street</displayName><value>Opernring 7</value></Data>',
+  ],
+  ['SimpleData', '<SchemaData><SimpleData name="Address">Opernring 7</SimpleData></SchemaData>'],
+])('the address comes from a %s element', async (_, content) => {
+  const place = await parsePlacemark(`<ExtendedData>${content}</ExtendedData>`);
+
+  expect(place.address).toBe('Opernring 7');
 });

@@ -18,8 +18,11 @@ export interface SourceEntry {
   createdAt: string;
   /** The Google Takeout list that holds the entry. */
   listName?: string;
-  /** Present when the entry comes from this app's own export. */
-  exportedPlace?: ImportedPlace;
+}
+
+/** An entry of this app's own export, which needs no conversion. */
+interface ExportedEntry {
+  exportedPlace: ImportedPlace;
 }
 
 export interface ImportedPlace
@@ -53,4 +56,4 @@ export interface ParsedImport {
   skippedEntries: SkippedEntry[];
 }
 
-export type FileEntry = SourceEntry | SkippedEntry;
+export type FileEntry = SourceEntry | ExportedEntry | SkippedEntry;
