@@ -1,20 +1,18 @@
 import { photoSchema, type Photo } from '../domain/photo';
 import type { DatabaseConnection } from '../types/database';
-import { buildBulkUpsert, JSON_VALUES, type SqlRow } from './sql';
+import { buildBulkUpsert, buildJsonSelect, JSON_VALUES, selectJson } from './sql';
 
 const UPSERT_PHOTOS = buildBulkUpsert('photos', Object.keys(photoSchema.shape));
+const SELECT_REFERENCED_PHOTOS = `${buildJsonSelect('photos', photoSchema)}
+  WHERE EXISTS (SELECT 1 FROM places WHERE photoId = photos.id)`;
 
 export async function upsertPhotos(connection: DatabaseConnection, photos: Photo[]): Promise<void> {
   await connection.runAsync(UPSERT_PHOTOS, [JSON.stringify(photos)]);
 }
 
 /** Returns the photos of saved places. The photo of an open form has a row but no reference. */
-export async function selectReferencedPhotos(connection: DatabaseConnection): Promise<Photo[]> {
-  const rows = await connection.getAllAsync<SqlRow<Photo>>(
-    'SELECT * FROM photos WHERE EXISTS (SELECT 1 FROM places WHERE photoId = photos.id)',
-    [],
-  );
-  return rows.map((row) => ({ ...row, uploaded: row.uploaded === 1 }));
+export function selectReferencedPhotos(connection: DatabaseConnection): Promise<Photo[]> {
+  return selectJson(connection, SELECT_REFERENCED_PHOTOS);
 }
 
 export async function selectReferencedPhotoIds(connection: DatabaseConnection): Promise<string[]> {

@@ -1,15 +1,15 @@
 import { isPlace, placeSchema, type Place, type PlaceRecord } from '../domain/place';
 import type { DatabaseConnection, SqlValue } from '../types/database';
-import { buildBulkUpsert, JSON_VALUES, type SqlRow } from './sql';
+import { buildBulkUpsert, buildJsonSelect, JSON_VALUES, selectJson } from './sql';
 
 const UPSERT_RECORDS = buildBulkUpsert('places', Object.keys(placeSchema.shape));
+const SELECT_RECORDS = buildJsonSelect('places', placeSchema);
 
-function parseRow(row: SqlRow<Place>): PlaceRecord {
-  if (row.deleted === 1) {
-    const { id, updatedAt, syncedEtagRev } = row;
-    return { id, deleted: true, updatedAt, syncedEtagRev };
-  }
-  return { ...row, deleted: false, visited: row.visited === 1, remind: row.remind === 1 };
+/** The row of a tombstone also has the columns of a place, as nulls. */
+function parseRow(row: PlaceRecord): PlaceRecord {
+  if (!row.deleted) return row;
+  const { id, deleted, updatedAt, syncedEtagRev } = row;
+  return { id, deleted, updatedAt, syncedEtagRev };
 }
 
 async function selectWhere(
@@ -17,8 +17,8 @@ async function selectWhere(
   condition: string,
   parameters: SqlValue[] = [],
 ): Promise<PlaceRecord[]> {
-  const sql = `SELECT * FROM places WHERE ${condition}`;
-  const rows = await connection.getAllAsync<SqlRow<Place>>(sql, parameters);
+  const sql = `${SELECT_RECORDS} WHERE ${condition}`;
+  const rows = await selectJson<PlaceRecord>(connection, sql, parameters);
   return rows.map(parseRow);
 }
 

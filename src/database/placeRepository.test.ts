@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { generatePlaces } from '../../dev/data/generatePlaces';
 import { createPhoto, createPlace, createTombstone } from '../../test/support/factories';
 import { createTestContext } from '../../test/support/testContext';
 import { normalizePlaceFields } from '../domain/place';
@@ -89,4 +90,16 @@ test.each([
   await placeRepository.writeRecords(origin, async () => [{ ...place, photoId: null }]);
 
   expect(await sqlite.selectRows('SELECT id FROM removed_photos')).toHaveLength(expectedRowCount);
+});
+
+test('a save runs the same statements with 5,000 places as with 50', async () => {
+  async function getSaveStatements(placeCount) {
+    const { saveRecords, placeService, sqlite } = createTestContext();
+    const [place] = await saveRecords(generatePlaces(placeCount, 1));
+    sqlite.statements.length = 0;
+    await placeService.updatePlace(place.id, { name: 'Renamed' });
+    return sqlite.statements;
+  }
+
+  expect(await getSaveStatements(5000)).toEqual(await getSaveStatements(50));
 });

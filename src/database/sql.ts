@@ -1,3 +1,7 @@
+import type { z } from 'zod';
+
+import type { DatabaseConnection, SqlValue } from '../types/database';
+
 /** Subquery over a parameter that holds a JSON array: `WHERE id IN ${JSON_VALUES}`. */
 export const JSON_VALUES = '(SELECT value FROM json_each(?))';
 
@@ -14,4 +18,27 @@ export function buildBulkUpsert(table: string, columns: string[]): string {
   const values = columns.map((column) => `value ->> '${column}'`);
   return `INSERT OR REPLACE INTO ${table} (${columns.join(', ')})
     SELECT ${values.join(', ')} FROM json_each(?)`;
+}
+
+/**
+ * Builds a SELECT for `selectJson`, with a column for each field of `schema`. One JSON value crosses
+ * from SQLite several times faster than a value per column of each row.
+ */
+export function buildJsonSelect(table: string, schema: z.ZodObject): string {
+  const members = Object.entries(schema.shape).map(([column, field]) => {
+    const isBoolean = field.safeParse(false).success;
+    const value = isBoolean ? `json(iif(${column}, 'true', 'false'))` : column;
+    return `'${column}', ${value}`;
+  });
+  return `SELECT json_group_array(json_object(${members.join(', ')})) AS json FROM ${table}`;
+}
+
+/** `sql` starts with the result of `buildJsonSelect`. */
+export async function selectJson<Row>(
+  connection: DatabaseConnection,
+  sql: string,
+  parameters: SqlValue[] = [],
+): Promise<Row[]> {
+  const [result] = await connection.getAllAsync<{ json: string }>(sql, parameters);
+  return JSON.parse(result?.json ?? '[]');
 }
