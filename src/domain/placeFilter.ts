@@ -1,5 +1,5 @@
 import type { Category } from '../constants/categories';
-import type { PlaceEntry } from './placeIndex';
+import { getSearchText, type PlaceEntry } from './placeIndex';
 import { matchesAllTerms, parseSearchTerms } from './search';
 
 export interface PlaceFilter {
@@ -20,7 +20,8 @@ export function filterEntries(entries: PlaceEntry[], filter: PlaceFilter): Place
     matches = matches.filter((entry) => categories.includes(entry.place.category));
   }
   if (!showVisited) matches = matches.filter((entry) => !entry.place.visited);
-  if (terms.length > 0)
-    matches = matches.filter((entry) => matchesAllTerms(entry.searchText, terms));
+  if (terms.length > 0) {
+    matches = matches.filter((entry) => matchesAllTerms(getSearchText(entry), terms));
+  }
   return matches;
 }

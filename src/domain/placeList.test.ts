@@ -1,13 +1,14 @@
-import { createPlace, LISBON, offsetNorth } from '../../test/support/factories';
+import { generatePlaces } from '../../dev/data/generatePlaces';
+import { createPlace, createTombstone, LISBON, offsetNorth } from '../../test/support/factories';
 import { EMPTY_PLACE_INDEX, updatePlaceIndex } from './placeIndex';
-import { buildPlaceList, countPlaces, sortEntries } from './placeList';
+import { buildPlaceList, countPlaces, createEntrySorter } from './placeList';
 
 function createEntries(placeOverrides) {
   return updatePlaceIndex(EMPTY_PLACE_INDEX, placeOverrides.map(createPlace)).entries;
 }
 
 function getItemLabels(placeOverrides, sortOrder, position = null) {
-  const sortedEntries = sortEntries(createEntries(placeOverrides), sortOrder, position);
+  const sortedEntries = createEntrySorter(sortOrder, position)(createEntries(placeOverrides));
   return buildPlaceList(sortedEntries, sortOrder).items.map((item) =>
     item.type === 'row'
       ? item.place.name
@@ -53,3 +54,27 @@ test('the unknown country is not counted as a country', () => {
 
   expect(countPlaces(entries)).toEqual({ placeCount: 3, countryCount: 1, visitedCount: 1 });
 });
+
+test.each(['nearest', 'newest'])(
+  'after a change, a %s sorter gives the order of a new one',
+  (sortOrder) => {
+    // Places of one import share their createdAt, and unlocated places share their distance.
+    const places = generatePlaces(200, 1).map((place, index) =>
+      index % 2 === 0
+        ? place
+        : { ...place, createdAt: '2026-01-01T00:00:00.000Z', lat: null, lng: null },
+    );
+    const index = updatePlaceIndex(EMPTY_PLACE_INDEX, places.slice(0, 150));
+    const sortEntries = createEntrySorter(sortOrder, LISBON);
+    sortEntries(index.entries);
+
+    const { entries } = updatePlaceIndex(index, [
+      createTombstone({ id: places[0].id }),
+      { ...places[1], visited: true },
+      { ...places[2], ...LISBON },
+      ...places.slice(150),
+    ]);
+
+    expect(sortEntries(entries)).toEqual(createEntrySorter(sortOrder, LISBON)(entries));
+  },
+);

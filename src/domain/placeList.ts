@@ -1,8 +1,8 @@
 import type { Country } from './country';
 import { getOptionalDistanceM, type Coordinates } from './geo';
+import { insertSorted } from './insertSorted';
 import type { Place } from './place';
-import type { PlaceEntry } from './placeIndex';
-import { compareStrings } from './text';
+import { compareEntries, type PlaceEntry } from './placeIndex';
 
 export type SortOrder = 'country' | 'nearest' | 'newest';
 
@@ -34,31 +34,39 @@ export interface PlaceCounts {
   visitedCount: number;
 }
 
-function sortByDistance(entries: PlaceEntry[], position: Coordinates | null): PlaceEntry[] {
-  return entries
-    .map((entry) => ({
-      entry,
-      distanceM: getOptionalDistanceM(position, entry.place) ?? Number.MAX_VALUE,
-    }))
-    .sort((left, right) => left.distanceM - right.distanceM)
-    .map(({ entry }) => entry);
+/** `entries` must be in index order, which is the country order. */
+export type SortEntries = (entries: PlaceEntry[]) => PlaceEntry[];
+
+interface RankedEntry {
+  entry: PlaceEntry;
+  rank: number;
 }
 
-/** `entries` must be in index order, which is the country order. */
-export function sortEntries(
-  entries: PlaceEntry[],
-  sortOrder: SortOrder,
-  position: Coordinates | null,
-): PlaceEntry[] {
+function compareRankedEntries(left: RankedEntry, right: RankedEntry): number {
+  return left.rank - right.rank || compareEntries(left.entry, right.entry);
+}
+
+/** The sorter keeps its last result, so that it ranks only the entries that changed since. */
+function createRankSorter(getRank: (place: Place) => number): SortEntries {
+  let rankedEntries: RankedEntry[] = [];
+  return (entries) => {
+    const unrankedEntries = new Set(entries);
+    // Set.delete returns false for an entry that is no longer in `entries`.
+    const keptEntries = rankedEntries.filter(({ entry }) => unrankedEntries.delete(entry));
+    const newEntries = [...unrankedEntries].map((entry) => ({ entry, rank: getRank(entry.place) }));
+    rankedEntries = insertSorted(keptEntries, newEntries, compareRankedEntries);
+    return rankedEntries.map(({ entry }) => entry);
+  };
+}
+
+export function createEntrySorter(sortOrder: SortOrder, position: Coordinates | null): SortEntries {
   switch (sortOrder) {
     case 'country':
-      return entries;
+      return (entries) => entries;
     case 'nearest':
-      return sortByDistance(entries, position);
+      return createRankSorter((place) => getOptionalDistanceM(position, place) ?? Number.MAX_VALUE);
     case 'newest':
-      return [...entries].sort((left, right) =>
-        compareStrings(right.place.createdAt, left.place.createdAt),
-      );
+      return createRankSorter((place) => -Date.parse(place.createdAt));
   }
 }
 

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
+import { generatePlaces } from '../../dev/data/generatePlaces';
 import { createTestContext } from '../../test/support/testContext';
 import { DEFAULT_PLACE_FIELDS } from '../domain/place';
-import { createPlacesStore } from './placesStore';
+import { createPlacesStore, SEARCH_TEXT_BATCH_SIZE } from './placesStore';
 
 const operationArbitrary = fc.record({
   type: fc.constantFrom('add', 'add', 'update', 'visit', 'delete'),
@@ -48,4 +49,30 @@ test('after any operations and failures, the store equals the database on restar
   );
 
   await fc.assert(property, { seed: 1, numRuns: 50 });
+});
+
+describe('a collection of three search text batches', () => {
+  async function loadLargeStore() {
+    const context = createTestContext();
+    await context.saveRecords(generatePlaces(3 * SEARCH_TEXT_BATCH_SIZE, 1));
+    const store = await loadStore(context);
+    const countSearchTexts = () =>
+      store.getState().entries.filter((entry) => entry.searchText).length;
+    return { clock: context.clock, countSearchTexts };
+  }
+
+  test('computes one batch while loading', async () => {
+    const { countSearchTexts } = await loadLargeStore();
+
+    expect(countSearchTexts()).toBe(SEARCH_TEXT_BATCH_SIZE);
+  });
+
+  test('computes the other batches on timers', async () => {
+    const { clock, countSearchTexts } = await loadLargeStore();
+
+    clock.advanceTime(0);
+    clock.advanceTime(0);
+
+    expect(countSearchTexts()).toBe(3 * SEARCH_TEXT_BATCH_SIZE);
+  });
 });

@@ -1,16 +1,26 @@
 import { filterEntries } from '../../domain/placeFilter';
-import { buildPlaceList, sortEntries, type PlaceList } from '../../domain/placeList';
-import { useAppStore } from '../../hooks/useAppStore';
 import type { PlaceEntry } from '../../domain/placeIndex';
+import {
+  buildPlaceList,
+  createEntrySorter,
+  type PlaceList,
+  type SortEntries,
+} from '../../domain/placeList';
+import { useAppStore } from '../../hooks/useAppStore';
 
-/** A hook of its own, so that a change of the filter does not sort again. */
-function useSortedEntries(): PlaceEntry[] {
-  const entries = useAppStore('places', (state) => state.entries);
+// Each step is a hook of its own, so that the React Compiler memoizes it on its own inputs.
+
+function useEntrySorter(): SortEntries {
   const sortOrder = useAppStore('filter', (state) => state.sortOrder);
   const position = useAppStore('position', (state) =>
     sortOrder === 'nearest' ? state.position : null,
   );
-  return sortEntries(entries, sortOrder, position);
+  return createEntrySorter(sortOrder, position);
+}
+
+function useSortedEntries(): PlaceEntry[] {
+  const sortEntries = useEntrySorter();
+  return sortEntries(useAppStore('places', (state) => state.entries));
 }
 
 export function usePlaceList(): PlaceList {

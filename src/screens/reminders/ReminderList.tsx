@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RowFrame } from '../../components/RowFrame';
 import { SPACING } from '../../constants/layout';
 import type { PlaceEntry } from '../../domain/placeIndex';
-import { buildPlaceList, sortEntries, type RowItem } from '../../domain/placeList';
+import { buildPlaceList, createEntrySorter, type RowItem } from '../../domain/placeList';
 import { useAppStore } from '../../hooks/useAppStore';
 import { ReminderListHeader } from './ReminderListHeader';
 import { ReminderListRow } from './ReminderListRow';
@@ -21,7 +21,8 @@ function renderRow({ item }: ListRenderItemInfo<RowItem>): ReactElement {
 export function ReminderList({ entries }: { entries: PlaceEntry[] }): ReactNode {
   const insets = useSafeAreaInsets();
   const position = useAppStore('position', (state) => state.position);
-  const { items } = buildPlaceList(sortEntries(entries, 'nearest', position), 'nearest');
+  const sortEntries = createEntrySorter('nearest', position);
+  const { items } = buildPlaceList(sortEntries(entries), 'nearest');
 
   return (
     <FlashList
