@@ -83,6 +83,15 @@ test('the saved password cannot be read from the form', async () => {
   expect(screen.getByLabelText('App password')).toHaveDisplayValue('');
 });
 
+test('the form shows an account that is saved after the screen opened', async () => {
+  const { url } = await startTestServer();
+  const { services } = await renderSyncScreen();
+
+  await performAction(() => services.syncService.connect({ url, ...SYNC_LOGIN }));
+
+  expect(screen.getByLabelText('Server URL')).toHaveDisplayValue(url);
+});
+
 test('a Nextcloud page address can be replaced by its WebDAV address', async () => {
   await renderSyncScreen();
   await enterAccount('cloud.example.org/apps/files/?dir=/Trips');

@@ -17,8 +17,6 @@ import {
   DISCONNECT_CONFIRMATION,
 } from './confirmations';
 
-const EMPTY_ACCOUNT: SyncAccount = { url: '', username: '', password: '' };
-
 /** Concerns the values in the form, which can differ from the saved account. */
 export type ConnectionTest =
   { state: 'testing' | 'connecting' | 'passed' } | { state: 'failed'; errorCode: SyncErrorCode };
@@ -43,13 +41,18 @@ export function useSyncForm(): SyncForm {
 
   // The saved password is never read into the form, so it cannot be revealed there.
   const form = useForm<SyncAccount>({
-    defaultValues: { url: syncUrl ?? '', username: syncUser ?? '', password: '' },
+    values: { url: syncUrl ?? '', username: syncUser ?? '', password: '' },
     resolver: zodResolver(buildSyncAccountSchema(syncUrl)),
   });
   const { isDirty } = useFormState({ control: form.control });
 
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: () => setConnectionTest(null) }),
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        // A reset has no field name, and must not hide the result that caused it.
+        callback: ({ name }) => name && setConnectionTest(null),
+      }),
     [form],
   );
 
@@ -97,7 +100,7 @@ export function useSyncForm(): SyncForm {
   async function confirmAndDisconnect(): Promise<void> {
     if (!(await requestConfirmation(DISCONNECT_CONFIRMATION))) return;
     if (await reportFailure('Couldn’t disconnect', syncService.disconnect())) {
-      form.reset(EMPTY_ACCOUNT);
+      setConnectionTest(null);
     }
   }
 
