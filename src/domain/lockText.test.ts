@@ -43,8 +43,8 @@ describe('describeLockSetting', () => {
 
 describe('getUnlockMessage', () => {
   test.each([
-    [null, 'Use Face ID or your passcode to see your places.'],
-    ['cancelled', 'Use Face ID or your passcode to see your places.'],
+    [null, 'Unlock with Face ID or your passcode.'],
+    ['cancelled', 'Unlock with Face ID or your passcode.'],
     ['failed', 'That didn’t work.\nTry again, or use your passcode.'],
     ['lockout', 'Too many attempts. Wait a moment, then use your passcode.'],
   ])('describes lastResult=%s', (lastResult, expectedMessage) => {
@@ -52,8 +52,6 @@ describe('getUnlockMessage', () => {
   });
 
   test('omits a method that cannot be used', () => {
-    expect(getUnlockMessage(null, PERMISSION_REVOKED)).toBe(
-      'Use your passcode to see your places.',
-    );
+    expect(getUnlockMessage(null, PERMISSION_REVOKED)).toBe('Unlock with your passcode.');
   });
 });

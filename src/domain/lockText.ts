@@ -65,5 +65,5 @@ export function getUnlockMessage(
     return 'That didn’t work.\nTry again, or use your passcode.';
   }
   const methodNames = capabilities.isEnrolled ? getMethodNames(capabilities) : [];
-  return `Use ${joinAlternatives([...methodNames, 'your passcode'])} to see your places.`;
+  return `Unlock with ${joinAlternatives([...methodNames, 'your passcode'])}.`;
 }
