@@ -1,91 +1,61 @@
-import { Parser } from 'htmlparser2';
+import { DOMParser } from '@xmldom/xmldom';
 
 import { ImportError } from './importError';
 
-// Far above that of any real file. It bounds the recursion of the readers.
-const MAX_DEPTH = 200;
-
-export interface XmlElement {
-  /** Includes the namespace prefix. */
-  tagName: string;
-  attributes: Record<string, string | undefined>;
-  children: XmlElement[];
-  /** Includes the text of `children`, since a description can hold unescaped HTML. */
-  text: string;
+export function parseXml(text: string): Document {
+  const locator: { lineNumber?: number } = {};
+  // xmldom recovers from broken markup by dropping it, which would lose places without notice.
+  function handleError(message: string): void {
+    // An HTML entity such as &nbsp; stays in the text.
+    if (!message.includes('entity not found')) throw new Error(message);
+  }
+  try {
+    // xmldom ignores a mismatched end tag. The appended comment then stays inside the root element.
+    const parser = new DOMParser({ locator, errorHandler: handleError });
+    const xmlDocument = parser.parseFromString(`${text}<!-- -->`, 'text/xml');
+    if (!xmlDocument.documentElement.nextSibling) handleError('The root element is not closed');
+    return xmlDocument;
+  } catch {
+    throw new ImportError('damaged', locator.lineNumber);
+  }
 }
 
-interface ParsedXml<Item> {
-  items: Item[];
-  /** The document without the elements of `items`. */
-  root: XmlElement;
+function isElement(node: Node): node is Element {
+  return node.nodeType === node.ELEMENT_NODE;
 }
 
-export function findChild(parent: XmlElement, tagName: string): XmlElement | undefined {
-  return parent.children.find((child) => child.tagName === tagName);
+export function getChildElements(parent: Node | undefined): Element[] {
+  const children: Element[] = [];
+  for (let node = parent?.firstChild; node; node = node.nextSibling) {
+    if (isElement(node)) children.push(node);
+  }
+  return children;
 }
 
-/** Returns the trimmed text of the first element at `path` below `parent`, or an empty string. */
-export function getChildText(parent: XmlElement, ...path: string[]): string {
-  let element: XmlElement | undefined = parent;
-  for (const tagName of path) element &&= findChild(element, tagName);
-  return element?.text.trim() ?? '';
+/** Returns the descendants that have one of `tagNames`, in order, without searching inside them. */
+export function findElements(parent: Node | undefined, ...tagNames: string[]): Element[] {
+  const matches: Element[] = [];
+  const stack = getChildElements(parent).reverse();
+  for (let element = stack.pop(); element; element = stack.pop()) {
+    if (tagNames.includes(element.tagName)) matches.push(element);
+    else for (const child of getChildElements(element).reverse()) stack.push(child);
+  }
+  return matches;
 }
 
-/** Returns the outermost descendants that have one of `tagNames`. */
-export function findDescendants(parent: XmlElement, tagNames: string[]): XmlElement[] {
-  return parent.children.flatMap((child) =>
-    tagNames.includes(child.tagName) ? child : findDescendants(child, tagNames),
-  );
+function findChild(parent: Element, tagName: string): Element | undefined {
+  return getChildElements(parent).find((child) => child.tagName === tagName);
+}
+
+export function getChildText(parent: Element, tagName: string): string | undefined {
+  return findChild(parent, tagName)?.textContent;
 }
 
 /**
- * Converts each `itemTagName` element at its end tag, so a large file is never in memory as one
- * tree. Throws `ImportError` for an element that has no end tag.
+ * Removes and returns the first `tagName` child. togeojson searches all descendants of a feature once
+ * per tag that it knows, so the readers take out a feature's largest part and read it themselves.
  */
-export function parseXml<Item>(
-  xml: string,
-  itemTagName: string,
-  readItem: (element: XmlElement, parent: XmlElement) => Item,
-): ParsedXml<Item> {
-  const items: Item[] = [];
-  const root: XmlElement = { tagName: '', attributes: {}, children: [], text: '' };
-  const ancestors: XmlElement[] = [];
-  let element = root;
-  let isSelfClosing = false;
-
-  function createDamagedError(): ImportError {
-    return new ImportError('damaged', xml.slice(0, parser.startIndex).split('\n').length);
-  }
-
-  const parser = new Parser(
-    {
-      onopentag(tagName, attributes) {
-        ancestors.push(element);
-        if (ancestors.length > MAX_DEPTH) throw createDamagedError();
-        element = { tagName, attributes, children: [], text: '' };
-        isSelfClosing = xml[parser.endIndex - 1] === '/';
-      },
-      ontext(text) {
-        element.text += text;
-      },
-      onclosetag(tagName, isImplied) {
-        // The parser supplies a missing end tag, which would lose places without notice.
-        if (isImplied && !isSelfClosing) throw createDamagedError();
-        isSelfClosing = false;
-        const parent = ancestors.pop() ?? root;
-        if (tagName === itemTagName) {
-          items.push(readItem(element, parent));
-        } else {
-          parent.children.push(element);
-          parent.text += element.text;
-        }
-        element = parent;
-      },
-    },
-    { xmlMode: true },
-  );
-  parser.end(xml);
-  // The parser drops a start tag at which the text ends.
-  if (root.children.length === 0) throw createDamagedError();
-  return { items, root };
+export function detachChild(parent: Element, tagName: string): Element | undefined {
+  const child = findChild(parent, tagName);
+  return child && parent.removeChild(child);
 }
