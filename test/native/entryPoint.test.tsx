@@ -16,8 +16,9 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
 }));
 jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network'),
   addNetworkStateListener: () => ({ remove: jest.fn() }),
-  getNetworkStateAsync: async () => ({ isConnected: true }),
+  getNetworkStateAsync: async () => ({ type: 'WIFI', isConnected: true }),
 }));
 
 // The preset has no stub for these native modules.
