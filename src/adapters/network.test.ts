@@ -24,6 +24,12 @@ test('a network of an unknown type counts as connected', async () => {
   expect(await network.isConnected()).toBe(true);
 });
 
+test('an unreadable network state counts as connected', async () => {
+  getNetworkStateAsync.mockRejectedValue(new Error('Unable to access network information'));
+
+  expect(await network.isConnected()).toBe(true);
+});
+
 test('a lost connection is emitted', () => {
   const listener = jest.fn();
   network.subscribe(listener);

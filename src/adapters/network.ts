@@ -9,7 +9,7 @@ function hasConnection({ type }: Network.NetworkState): boolean {
 }
 
 export const network: NetworkState = {
-  isConnected: async () => hasConnection(await Network.getNetworkStateAsync()),
+  isConnected: () => Network.getNetworkStateAsync().then(hasConnection, () => true),
   subscribe(listener) {
     const subscription = Network.addNetworkStateListener((state) => listener(hasConnection(state)));
     return () => subscription.remove();

@@ -4,7 +4,7 @@ import type { Coordinates } from '../domain/geo';
 import { showErrorToast } from './toast';
 import { useStores } from './useAppStore';
 import { useConfirmation } from './useConfirmation';
-import { useServices } from './useServices';
+import { useOpenSystemSettings } from './useOpenSystemSettings';
 
 interface PositionRequest {
   isPending: boolean;
@@ -13,7 +13,7 @@ interface PositionRequest {
 }
 
 export function usePositionRequest(): PositionRequest {
-  const { linking } = useServices();
+  const openSystemSettings = useOpenSystemSettings();
   const stores = useStores();
   const requestConfirmation = useConfirmation();
   const [isPending, setIsPending] = useState(false);
@@ -25,7 +25,7 @@ export function usePositionRequest(): PositionRequest {
       confirmLabel: 'Open settings',
       cancelLabel: 'Not now',
     });
-    if (isConfirmed) await linking.openSettings();
+    if (isConfirmed) await openSystemSettings();
   }
 
   async function requestPosition(): Promise<Coordinates | null> {

@@ -1,18 +1,19 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { ignoreError } from '../domain/errors';
 import type { Coordinates } from '../domain/geo';
 import type { Services } from '../services/createServices';
 
-export type PositionFailure = 'permissionDenied' | 'unavailable';
+type PositionFailure = 'permissionDenied' | 'unavailable';
 
 export interface PositionState {
   isPermissionGranted: boolean;
   position: Coordinates | null;
   /** The Map tab's last centre. It biases place search when there is no position. */
   mapCenter: Coordinates | null;
-  /** Reads the permission and the position without a prompt. */
+  /** Reads the permission and the position without a prompt. Never rejects. */
   refreshPosition(): Promise<void>;
-  /** Prompts for the permission if necessary. */
+  /** Prompts for the permission if necessary. Never rejects. */
   requestPosition(): Promise<Coordinates | PositionFailure>;
   setMapCenter(mapCenter: Coordinates): void;
 }
@@ -44,13 +45,14 @@ export function createPositionStore({
       setMapCenter: (mapCenter) => set({ mapCenter }),
 
       async refreshPosition() {
-        const { isGranted } = await location.getForegroundPermission();
-        await readPosition(isGranted);
+        // After a failure, the previous state stays until the app is next active.
+        const permission = await location.getForegroundPermission().catch(ignoreError);
+        if (permission) await readPosition(permission.isGranted);
       },
 
       async requestPosition() {
-        const { isGranted } = await location.requestForegroundPermission();
-        return readPosition(isGranted);
+        const permission = await location.requestForegroundPermission().catch(() => null);
+        return permission ? readPosition(permission.isGranted) : 'unavailable';
       },
     };
   });

@@ -28,7 +28,7 @@ export interface BackButton {
 }
 
 export interface NetworkState {
-  /** True on any network, including a LAN without internet access. */
+  /** Never rejects. True on a LAN without internet access, and when the state is unreadable. */
   isConnected(): Promise<boolean>;
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
 }

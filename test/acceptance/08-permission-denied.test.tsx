@@ -29,3 +29,11 @@ test('Open settings opens the system settings', async () => {
 
   expect(device.linking.openSettings).toHaveBeenCalledTimes(1);
 });
+
+test('a failure to open the system settings is reported', async () => {
+  device.linking.openSettings.mockRejectedValue(new Error('No activity found'));
+
+  await pressButton('Open settings');
+
+  expect(screen.getByText('Couldn’t open settings')).toBeOnTheScreen();
+});

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { describeError } from '../../domain/errors';
-import { useServices } from '../../hooks/useServices';
+import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { PhotoPermissionError } from '../../services/photos/photoErrors';
 import { Notice } from '../Notice';
 
 export function PhotoErrorNotice({ error }: { error: unknown }): ReactNode {
-  const { linking } = useServices();
+  const openSystemSettings = useOpenSystemSettings();
   if (error === null) return null;
   if (error instanceof PhotoPermissionError) {
     return (
@@ -14,7 +14,7 @@ export function PhotoErrorNotice({ error }: { error: unknown }): ReactNode {
         tone="warning"
         title={error.source === 'camera' ? 'Camera access is off' : 'Photo access is off'}
         message={error.message}
-        action={{ label: 'Open settings', onPress: () => void linking.openSettings() }}
+        action={{ label: 'Open settings', onPress: openSystemSettings }}
       />
     );
   }

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 
 import { describeMissingRequirements } from '../../domain/reminderText';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { useReminderActions } from '../../hooks/useReminderActions';
 import { useReminderStatus } from '../../hooks/useReminderStatus';
-import { useServices } from '../../hooks/useServices';
 import { RowNotice } from './RowNotice';
 
 /** Explains why reminders that the user turned on cannot fire. Otherwise it renders nothing. */
 export function ReminderNotice(): ReactNode {
-  const { linking } = useServices();
+  const openSystemSettings = useOpenSystemSettings();
   const { disableReminders } = useReminderActions();
   const status = useReminderStatus();
   const retryRegistration = useAppStore('reminders', (state) => state.retryRegistration);
@@ -23,7 +23,7 @@ export function ReminderNotice(): ReactNode {
           tone="warning"
           title="Reminders need background location"
           message={describeMissingRequirements(status.missingRequirements)}
-          action={{ label: 'Open settings', onPress: () => linking.openSettings() }}
+          action={{ label: 'Open settings', onPress: openSystemSettings }}
           secondaryAction={cancelAction}
         />
       );

@@ -85,7 +85,7 @@ export function createSyncRunner(options: SyncRunnerOptions): SyncRunner {
 
   /** A request that fails after a cancellation or a lost connection is no error to report. */
   async function isInterrupted(signal: AbortSignal): Promise<boolean> {
-    return signal.aborted || !(await network.isConnected().catch(() => true));
+    return signal.aborted || !(await network.isConnected());
   }
 
   async function syncSavedAccount(trigger: SyncTrigger, signal: AbortSignal): Promise<SyncOutcome> {
