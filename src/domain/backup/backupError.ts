@@ -12,6 +12,8 @@ const MESSAGES = {
     'This zip has a password or an unusual kind of compression. Choose the original backup, or zip it again without one.',
   newerVersion: 'This backup was made by a newer version of Someplace. Update the app to open it.',
   tooLarge: `A backup can hold at most ${PLACES_FILE_MAX_MB} MB of places and notes, not counting photos. This one has more.`,
+  tooManyPhotos:
+    'A backup can hold at most 4 GB, and your photos need more. Sync them to your own server, or export your places without them.',
 };
 
 export type BackupErrorCode = keyof typeof MESSAGES;

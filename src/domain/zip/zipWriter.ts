@@ -3,6 +3,12 @@ import { Zip, type ZipInputFile } from 'fflate';
 
 import { STORE_METHOD } from './zipDirectory';
 
+// fflate writes no Zip64 records and does not report an overflow of these fields.
+const ARCHIVE_MAX_BYTES = 0xffffffff;
+const MAX_ENTRY_COUNT = 0xffff;
+// Two headers and a data descriptor, for a path of up to 80 bytes.
+const ENTRY_OVERHEAD_BYTES = 256;
+
 export type AppendBytes = (bytes: Uint8Array) => Promise<void>;
 
 export interface ZipWriter {
@@ -10,6 +16,12 @@ export interface ZipWriter {
   addEntry(path: string, bytes: Uint8Array): Promise<void>;
   /** Appends the central directory. */
   finishArchive(): Promise<void>;
+}
+
+/** Returns whether one archive can hold entries of these sizes in bytes. */
+export function fitsInArchive(entrySizes: number[]): boolean {
+  const archiveSize = entrySizes.reduce((sum, size) => sum + size + ENTRY_OVERHEAD_BYTES, 0);
+  return entrySizes.length < MAX_ENTRY_COUNT && archiveSize < ARCHIVE_MAX_BYTES;
 }
 
 /** Streams uncompressed entries: JPEG does not shrink, and deflate is slow without a JIT. */

@@ -98,6 +98,15 @@ describe('createBackup', () => {
     ]);
   });
 
+  test('photos of more than 4 GiB in total are refused', async () => {
+    const { exportService, database } = await createContextWithPhotos(2);
+    await database.write((connection) =>
+      connection.runAsync('UPDATE photos SET bytes = ?', [2 ** 31]),
+    );
+
+    await expect(exportService.createBackup()).rejects.toMatchObject({ code: 'tooManyPhotos' });
+  });
+
   test('a cancelled backup leaves no file', async () => {
     const { exportService, sharing } = await createContextWithPhotos(2);
     const controller = new AbortController();

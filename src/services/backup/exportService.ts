@@ -15,7 +15,7 @@ import {
   serializePlacesFile,
 } from '../../domain/sync/placesFile';
 import { compareStrings } from '../../domain/text';
-import { createZipWriter } from '../../domain/zip/zipWriter';
+import { createZipWriter, fitsInArchive } from '../../domain/zip/zipWriter';
 import type { PhotoFiles } from '../photoFiles';
 import { processSequentially, type TaskControl } from './progress';
 import {
@@ -84,10 +84,13 @@ export function createExportService(options: ExportServiceOptions): ExportServic
       }));
       const storedPhotoIds = new Set(await photoFiles.listPhotoIds());
       const storedPhotos = photos.filter((photo) => storedPhotoIds.has(photo.id));
+      const placesBytes = encodePlacesFile(records, photos);
+      const entrySizes = [placesBytes.length, ...storedPhotos.map((photo) => photo.bytes)];
+      if (!fitsInArchive(entrySizes)) throw new BackupError('tooManyPhotos');
 
       const file = await prepareFile(options, BACKUP_FILE_TYPE, async (appendBytes) => {
         const zipWriter = createZipWriter(appendBytes, clock.now());
-        await zipWriter.addEntry(PLACES_FILE_NAME, encodePlacesFile(records, photos));
+        await zipWriter.addEntry(PLACES_FILE_NAME, placesBytes);
         await processSequentially(storedPhotos, { ...control, clock }, async (photo) =>
           zipWriter.addEntry(photo.localPath, await photoFiles.readPhoto(photo.id)),
         );
