@@ -13,6 +13,7 @@ import type { ImportedPlace } from '../domain/import/types';
 import type { Place } from '../domain/place';
 import type { PickedDocument } from '../types/documents';
 import type { Clock, GenerateId } from '../types/system';
+import { yieldToEventLoop } from './waitForDelay';
 
 const PROGRESS_BATCH_SIZE = 500;
 
@@ -36,10 +37,6 @@ interface ImportServiceOptions {
 export function createImportService(options: ImportServiceOptions): ImportService {
   const { placeRepository, clock, generateId } = options;
 
-  function yieldToRenderer(): Promise<void> {
-    return new Promise((resolve) => clock.startTimer(resolve, 0));
-  }
-
   return {
     async reviewDocument(document) {
       try {
@@ -58,7 +55,7 @@ export function createImportService(options: ImportServiceOptions): ImportServic
         records.push(buildImportedRecord(place, generateId(), fallbackCategory, timestamp));
         if (records.length % PROGRESS_BATCH_SIZE === 0) {
           onProgress(records.length / places.length);
-          await yieldToRenderer();
+          await yieldToEventLoop(clock);
         }
       }
 

@@ -1,4 +1,5 @@
 import type { Clock } from '../../types/system';
+import { yieldToEventLoop } from '../waitForDelay';
 
 const TIME_SLICE_MS = 100;
 
@@ -28,9 +29,9 @@ export async function processSequentially<Item>(
   for (const [index, item] of items.entries()) {
     await processItem(item);
     onProgress?.({ completedCount: index + 1, totalCount: items.length });
-    // On a phone the file calls are synchronous, so only a timer lets the app draw and take taps.
+    // On a phone the file calls are synchronous, so `processItem` never yields.
     if (clock.getMonotonicTimeMs() - sliceStartMs >= TIME_SLICE_MS) {
-      await new Promise<void>((resolve) => clock.startTimer(resolve, 0));
+      await yieldToEventLoop(clock);
       sliceStartMs = clock.getMonotonicTimeMs();
     }
     throwIfAborted(signal);

@@ -8,7 +8,8 @@ import {
   type PlacesFile,
 } from '../../domain/sync/placesFile';
 import { SyncError } from '../../domain/sync/syncError';
-import { waitForDelay, type SyncContext } from './syncContext';
+import { waitForDelay } from '../waitForDelay';
+import type { SyncContext } from './syncContext';
 
 // Apache's ETag is weak for one second after a write, and no If-Match succeeds in that time.
 const WEAK_ETAG_DELAY_MS = 1100;

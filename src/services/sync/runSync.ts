@@ -1,6 +1,7 @@
 import type { MergeResult } from '../../database/syncRepository';
 import { PLACES_FILE_NAME } from '../../domain/sync/placesFile';
 import { getSyncErrorCode, type SyncErrorCode } from '../../domain/sync/syncError';
+import { waitForDelay } from '../waitForDelay';
 import {
   deleteRemotePhotos,
   downloadPhotos,
@@ -9,7 +10,7 @@ import {
   type RemotePhotos,
 } from './photoTransfers';
 import { downloadPlacesFile, uploadPlacesFile, type RemotePlacesFile } from './remotePlacesFile';
-import { waitForDelay, type SyncContext } from './syncContext';
+import type { SyncContext } from './syncContext';
 
 const MAX_RETRY_COUNT = 3;
 const CONFLICT_BASE_DELAY_MS = 250;

@@ -13,7 +13,3 @@ export interface SyncContext {
   generateId: GenerateId;
   reportProgress(progress: SyncProgress): void;
 }
-
-export function waitForDelay(clock: Clock, delayMs: number): Promise<void> {
-  return new Promise((resolve) => clock.startTimer(resolve, delayMs));
-}
