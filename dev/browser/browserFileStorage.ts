@@ -32,7 +32,6 @@ export async function createBrowserFileStorage(): Promise<BrowserFileStorage> {
   return {
     state,
     getUri: (path) => `file:///${path}`,
-    getFileSize: async (path) => (await findBytes(path))?.byteLength ?? null,
     listCacheFiles: async () => [],
     readCacheFile: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
     deleteCacheFile: async (uri) => URL.revokeObjectURL(uri),

@@ -36,7 +36,6 @@ export function createFakeFileStorage(): FakeFileStorage {
     cacheFiles,
     getUri: (path) => DOCUMENT_URI + path,
     findUri: async (path) => (files.has(path) ? DOCUMENT_URI + path : null),
-    getFileSize: async (path) => files.get(path)?.byteLength ?? null,
     readFile: async (path) => readContent(files, path),
     writeFile: async (path, bytes) => void files.set(path, bytes),
     deleteFile: async (path) => void files.delete(path),

@@ -37,7 +37,7 @@ export function createFakeLocation(clock: Clock): FakeLocation {
 
   async function getForegroundPermission(): Promise<LocationPermission> {
     const { permission, isPrecise } = state.getState();
-    return { isGranted: permission === 'granted', canAskAgain: permission !== 'denied', isPrecise };
+    return { isGranted: permission === 'granted', isPrecise };
   }
 
   function assertPermission(): void {

@@ -30,11 +30,6 @@ export const fileStorage: FileStorage = {
     return file.exists ? file.uri : null;
   },
 
-  async getFileSize(path) {
-    const file = getDocumentFile(path);
-    return file.exists ? file.size : null;
-  },
-
   async listFiles(path) {
     const directory = new Directory(Paths.document, path);
     // `info` is one native call, whereas `list` creates a native object per file.

@@ -5,7 +5,6 @@ import type { LocationPermission, LocationProvider, Position } from '../types/lo
 function parsePermission(response: Location.LocationPermissionResponse): LocationPermission {
   return {
     isGranted: response.granted,
-    canAskAgain: response.canAskAgain,
     isPrecise: response.android?.accuracy === 'fine' || response.ios?.accuracy === 'full',
   };
 }

@@ -6,8 +6,6 @@ interface DocumentFiles {
   findUri(path: string): Promise<string | null>;
   /** Returns the names of the files in `directory`; none if the directory is missing. */
   listFiles(directory: string): Promise<string[]>;
-  /** Returns the size in bytes, or null if the file is missing. */
-  getFileSize(path: string): Promise<number | null>;
   /** Rejects if the file is missing. */
   readFile(path: string): Promise<Uint8Array>;
   /** Creates parent directories. `path` never holds a partly written file. */

@@ -2,8 +2,6 @@ import type { Coordinates } from '../domain/geo';
 
 export interface LocationPermission {
   isGranted: boolean;
-  /** False when only the system settings can grant it. */
-  canAskAgain: boolean;
   /** False when the user granted approximate location only. */
   isPrecise: boolean;
 }
