@@ -4,6 +4,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { ListCell } from '../../components/ListCell';
 import type { PlaceListItem, SectionItem } from '../../domain/placeList';
 import { useStores } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
@@ -79,6 +80,7 @@ export function PlaceList(): ReactNode {
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        CellRendererComponent={ListCell}
         ListHeaderComponent={isHeaderFixed ? null : header}
         ListEmptyComponent={NoMatches}
         contentContainerStyle={styles.content}
