@@ -1,13 +1,13 @@
 import { photoSchema, type Photo } from '../domain/photo';
 import type { DatabaseConnection } from '../types/database';
-import { buildBulkUpsert, buildJsonSelect, JSON_VALUES, selectJson } from './sql';
+import { buildJsonSelect, JSON_VALUES, selectJson, upsertRows } from './sql';
 
-const UPSERT_PHOTOS = buildBulkUpsert('photos', Object.keys(photoSchema.shape));
+const COLUMNS = Object.keys(photoSchema.shape);
 const SELECT_REFERENCED_PHOTOS = `${buildJsonSelect('photos', photoSchema)}
   WHERE EXISTS (SELECT 1 FROM places WHERE photoId = photos.id)`;
 
 export async function upsertPhotos(connection: DatabaseConnection, photos: Photo[]): Promise<void> {
-  await connection.runAsync(UPSERT_PHOTOS, [JSON.stringify(photos)]);
+  await upsertRows(connection, 'photos', COLUMNS, photos);
 }
 
 /** Returns the photos of saved places. The photo of an open form has a row but no reference. */

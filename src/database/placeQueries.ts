@@ -1,8 +1,8 @@
 import { isPlace, placeSchema, type Place, type PlaceRecord } from '../domain/place';
 import type { DatabaseConnection, SqlValue } from '../types/database';
-import { buildBulkUpsert, buildJsonSelect, JSON_VALUES, selectJson } from './sql';
+import { buildJsonSelect, JSON_VALUES, selectJson, upsertRows } from './sql';
 
-const UPSERT_RECORDS = buildBulkUpsert('places', Object.keys(placeSchema.shape));
+const COLUMNS = Object.keys(placeSchema.shape);
 const SELECT_RECORDS = buildJsonSelect('places', placeSchema);
 
 /** The row of a tombstone also has the columns of a place, as nulls. */
@@ -46,5 +46,5 @@ export async function upsertRecords(
   connection: DatabaseConnection,
   records: PlaceRecord[],
 ): Promise<void> {
-  await connection.runAsync(UPSERT_RECORDS, [JSON.stringify(records)]);
+  await upsertRows(connection, 'places', COLUMNS, records);
 }

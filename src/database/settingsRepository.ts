@@ -2,10 +2,9 @@ import { createEmitter, type Emitter } from '../domain/emitter';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
 import type { DatabaseConnection } from '../types/database';
 import type { Database } from './database';
-import { buildBulkUpsert, type SqlRow } from './sql';
+import { upsertRows, type SqlRow } from './sql';
 
 const COLUMNS = Object.keys(DEFAULT_SETTINGS);
-const UPSERT_SETTINGS = buildBulkUpsert('settings', ['id', ...COLUMNS]);
 
 export interface SettingsRepository {
   getSettings(): Promise<Settings>;
@@ -35,7 +34,7 @@ export function createSettingsRepository(database: Database): SettingsRepository
     async updateSettings(changes) {
       const committedSettings = await database.write(async (connection) => {
         const settings = { ...(await selectSettings(connection)), ...changes };
-        await connection.runAsync(UPSERT_SETTINGS, [JSON.stringify([{ id: 1, ...settings }])]);
+        await upsertRows(connection, 'settings', ['id', ...COLUMNS], [{ id: 1, ...settings }]);
         return settings;
       });
       updates.emit(committedSettings);

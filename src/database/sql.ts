@@ -10,14 +10,20 @@ export type SqlRow<Value> = {
   [Key in keyof Value]: Value[Key] extends boolean ? number : Value[Key];
 };
 
-/**
- * Builds one statement that inserts or replaces a row for each object in its JSON array parameter.
- * `runAsync` makes three native calls, so a statement per row is slow.
- */
-export function buildBulkUpsert(table: string, columns: string[]): string {
-  const values = columns.map((column) => `value ->> '${column}'`);
-  return `INSERT OR REPLACE INTO ${table} (${columns.join(', ')})
-    SELECT ${values.join(', ')} FROM json_each(?)`;
+/** Uses one statement for all `rows`, because each `runAsync` makes three native calls. */
+export async function upsertRows(
+  connection: DatabaseConnection,
+  table: string,
+  columns: string[],
+  rows: Record<string, SqlValue | boolean>[],
+): Promise<void> {
+  const values = columns.map((_, index) => `fields ->> '$[${index}]'`);
+  // OFFSET keeps SQLite from flattening the subquery, which would parse a row once per column.
+  const sql = `INSERT OR REPLACE INTO ${table} (${columns.join(', ')})
+    SELECT ${values.join(', ')}
+    FROM (SELECT jsonb(value) AS fields FROM json_each(?) LIMIT -1 OFFSET 0)`;
+  const rowValues = rows.map((row) => columns.map((column) => row[column] ?? null));
+  await connection.runAsync(sql, [JSON.stringify(rowValues)]);
 }
 
 /**
