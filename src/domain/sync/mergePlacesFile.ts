@@ -12,7 +12,7 @@ import {
   PHOTO_ENTRY_KEYS,
   PLACE_ENTRY_KEYS,
 } from './fileEntries';
-import { findNewerRecords, mergeRecords } from './mergeRecords';
+import { findNewerRecords, indexById, mergeRecords } from './mergeRecords';
 import type { PlacesFile } from './placesFile';
 
 const TOMBSTONE_RETENTION_MS = 90 * DAY_MS;
@@ -42,10 +42,6 @@ interface ParsedEntries<Item> {
 /** Tombstones with an `updatedAt` before the returned timestamp are purged. */
 export function getTombstoneCutoff(now: Date): string {
   return new Date(now.getTime() - TOMBSTONE_RETENTION_MS).toISOString();
-}
-
-function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
 }
 
 /** An entry that equals a local item yields that item, because validating every entry is slow. */

@@ -4,6 +4,12 @@ import type { PlaceRecord } from '../place';
 import { compareStrings } from '../text';
 import { buildPlaceEntry, hasEqualFields, PLACE_ENTRY_KEYS } from './fileEntries';
 
+export function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
+  const itemsById = new Map<string, Item>();
+  for (const item of items) itemsById.set(item.id, item);
+  return itemsById;
+}
+
 /** Orders two versions of one record by `updatedAt`, then tombstone first, then canonical JSON. */
 function isNewerRecord(candidate: PlaceRecord, current: PlaceRecord | undefined): boolean {
   if (!current) return true;
@@ -30,6 +36,10 @@ export function mergeRecords(left: PlaceRecord[], right: PlaceRecord[]): PlaceRe
 
 /** Returns the records to write so that `current` becomes `mergeRecords(current, incoming)`. */
 export function findNewerRecords(current: PlaceRecord[], incoming: PlaceRecord[]): PlaceRecord[] {
-  const currentRecords = new Set(current);
-  return mergeRecords(current, incoming).filter((record) => !currentRecords.has(record));
+  const currentById = indexById(current);
+  const newerRecords = incoming.filter((record) =>
+    isNewerRecord(record, currentById.get(record.id)),
+  );
+  // `incoming` can hold several versions of one record.
+  return mergeRecords([], newerRecords);
 }
