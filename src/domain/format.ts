@@ -14,6 +14,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** Returns, for example, "fingerprint, face unlock or passcode". */
+export function formatList(items: string[], conjunction: 'and' | 'or'): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(` ${conjunction} `);
+}
+
 function roundToTen(value: number): number {
   return Math.round(value / 10) * 10;
 }
@@ -33,12 +38,4 @@ export function formatDistance(distanceM: number, unitSystem: UnitSystem): strin
 
 export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-}
-
-export function formatDate(timestamp: string, languageTag: string): string {
-  return new Date(timestamp).toLocaleDateString(languageTag, {
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-  });
 }

@@ -1,3 +1,4 @@
+import { formatList } from './format';
 import {
   getLockCredential,
   type AuthenticationResult,
@@ -19,11 +20,7 @@ export interface LockSetting {
   hint: string;
 }
 
-function joinAlternatives(names: string[]): string {
-  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' or ');
-}
-
-function capitalize(text: string): string {
+function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -37,10 +34,10 @@ export function describeLockSetting(
 ): LockSetting {
   const credential = getLockCredential(capabilities);
   const methodNames = getMethodNames(capabilities);
-  const methodList = joinAlternatives(methodNames);
+  const methodList = formatList(methodNames, 'or');
 
   if (credential === 'biometrics') {
-    const hint = capitalize(joinAlternatives([...methodNames, 'passcode']));
+    const hint = capitalizeText(formatList([...methodNames, 'passcode'], 'or'));
     return { isOn: isEnabled, isDisabled: false, hint };
   }
   if (credential === 'none') {
@@ -65,5 +62,5 @@ export function getUnlockMessage(
     return 'That didn’t work.\nTry again, or use your passcode.';
   }
   const methodNames = capabilities.isEnrolled ? getMethodNames(capabilities) : [];
-  return `Unlock with ${joinAlternatives([...methodNames, 'your passcode'])}.`;
+  return `Unlock with ${formatList([...methodNames, 'your passcode'], 'or')}.`;
 }

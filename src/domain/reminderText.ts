@@ -1,4 +1,4 @@
-import { formatCount } from './format';
+import { formatCount, formatList } from './format';
 import type { ReminderRequirement, ReminderStatus } from './reminder';
 
 const WALKING_SPEED_M_PER_MINUTE = 80;
@@ -12,9 +12,8 @@ const REQUIREMENT_NAMES: Record<ReminderRequirement, string> = {
 
 export function describeMissingRequirements(requirements: ReminderRequirement[]): string {
   const names = requirements.map((requirement) => REQUIREMENT_NAMES[requirement]);
-  const list = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
   const verb = requirements.includes('locationServices') ? 'Turn on' : 'Allow';
-  return `${verb} ${list} in your phone’s settings.`;
+  return `${verb} ${formatList(names, 'and')} in your phone’s settings.`;
 }
 
 export function describeReminderStatus({ state }: ReminderStatus, reminderCount: number): string {

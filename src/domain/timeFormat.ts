@@ -1,5 +1,13 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../constants/time';
-import { formatCount, formatDate } from './format';
+import { formatCount } from './format';
+
+export function formatDate(timestamp: string, languageTag: string): string {
+  return new Date(timestamp).toLocaleDateString(languageTag, {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+  });
+}
 
 function formatDay(timestamp: string, now: Date, languageTag: string): string {
   const day = new Date(timestamp).toDateString();

@@ -6,10 +6,10 @@ import { formatCoordinates } from '../format';
 import { hasCoordinates, type Coordinates } from '../geo';
 import { parseMapLink } from '../mapLink';
 import { DEFAULT_PLACE_FIELDS, normalizePlaceFields } from '../place';
-import { sanitizeLine } from '../text';
+import { sanitizeLine, truncateText } from '../text';
 import { inferCategory } from './categoryHints';
 import { getTextIdentity, parseGooglePlaceId } from './externalIds';
-import { joinLines, truncateNote, truncateText } from './noteText';
+import { joinLines, truncateNote } from './noteText';
 import type { ImportedPlace, SkippedEntry, SourceEntry } from './types';
 
 /** Accepts ISO 8601 only: "01/02/2024" is ambiguous. */

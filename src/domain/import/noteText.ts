@@ -1,4 +1,5 @@
 import { NOTE_MAX_LENGTH } from '../../constants/limits';
+import { truncateText } from '../text';
 
 const SOURCE_LINES_PATTERN = /(\n(List: |https?:).*)+$/;
 
@@ -9,12 +10,6 @@ export function joinLines(lines: string[]): string {
 
 export function formatTags(tags: string): string {
   return tags && `Tags: ${tags}`;
-}
-
-/** Shortens `text` to `maxLength` code units, ellipsis included, without splitting an emoji. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
 }
 
 /** Shortens the text of `note` and keeps the list name and link at its end. */

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { formatDate } from '../../domain/format';
 import { hasCoordinates } from '../../domain/geo';
 import type { Place } from '../../domain/place';
+import { formatDate } from '../../domain/timeFormat';
 import { useServices } from '../../hooks/useServices';
 import { AddressRow } from './AddressRow';
 import { FindLocationRow } from './FindLocationRow';
