@@ -3,12 +3,11 @@ import { useStore, type StoreApi } from 'zustand';
 
 import { DAY_MS, MINUTE_MS } from '../../src/constants/time';
 import { formatCoordinates, formatCount } from '../../src/domain/format';
+import { METERS_PER_LATITUDE_DEGREE } from '../../src/domain/geo';
 import { isReminderCandidate } from '../../src/domain/geofence';
 import type { FakePermissionState } from '../fakes/fakePermission';
 import type { Preview } from '../preview';
 import { PanelButtons, PanelCheckbox, PanelSection, PanelSelect } from './controls';
-
-const METRES_PER_DEGREE_LATITUDE = 111_195;
 
 interface PermissionControlsProps<State> {
   label: string;
@@ -46,7 +45,7 @@ function MovementControls({ preview: { fakes, stores } }: { preview: Preview }):
   const { id, lat, lng } = selectedPlace;
 
   function moveUser(distanceM: number): void {
-    const position = { lat: lat + distanceM / METRES_PER_DEGREE_LATITUDE, lng };
+    const position = { lat: lat + distanceM / METERS_PER_LATITUDE_DEGREE, lng };
     fakes.location.state.setState({ position, lastFix: null });
     void stores.position.getState().refreshPosition();
   }

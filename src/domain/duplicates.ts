@@ -1,11 +1,10 @@
 import { DUPLICATE_DISTANCE_M } from '../constants/limits';
-import { getDistanceM, hasCoordinates, type Coordinates } from './geo';
+import { getDistanceM, hasCoordinates, METERS_PER_LATITUDE_DEGREE, type Coordinates } from './geo';
 import type { PlaceFields } from './place';
 import { normalizeSearchText } from './search';
 import { sanitizeLine } from './text';
 
-const MIN_METRES_PER_LATITUDE_DEGREE = 111_000;
-const MAX_LATITUDE_DIFFERENCE = DUPLICATE_DISTANCE_M / MIN_METRES_PER_LATITUDE_DEGREE;
+const MAX_LATITUDE_DIFFERENCE = DUPLICATE_DISTANCE_M / METERS_PER_LATITUDE_DEGREE;
 
 export type PlaceIdentity = Pick<PlaceFields, 'name' | 'lat' | 'lng' | 'externalId'>;
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 const EARTH_RADIUS_M = 6_371_000;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
@@ -20,6 +21,10 @@ export function hasCoordinates<Value extends OptionalCoordinates>(
   value: Value,
 ): value is Value & Coordinates {
   return value.lat !== null && value.lng !== null;
+}
+
+export function getCoordinates({ lat, lng }: OptionalCoordinates): Coordinates | null {
+  return lat === null || lng === null ? null : { lat, lng };
 }
 
 /** Returns the haversine distance in metres. */

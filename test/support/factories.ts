@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { METERS_PER_LATITUDE_DEGREE } from '../../src/domain/geo';
 import { getPhotoPath, type Photo } from '../../src/domain/photo';
 import { DEFAULT_PLACE_FIELDS, type Place, type Tombstone } from '../../src/domain/place';
 
 const TIMESTAMP = '2027-01-01T10:00:00.000Z';
-const METRES_PER_DEGREE_LATITUDE = 111_194.93;
 
 export const LISBON = { lat: 38.7163, lng: -9.1316 };
 
@@ -47,5 +47,5 @@ export function createPhoto({ id = randomUUID(), ...overrides }: Partial<Photo> 
 }
 
 export function offsetNorth({ lat, lng }, distanceM: number) {
-  return { lat: lat + distanceM / METRES_PER_DEGREE_LATITUDE, lng };
+  return { lat: lat + distanceM / METERS_PER_LATITUDE_DEGREE, lng };
 }

@@ -1,5 +1,5 @@
 import { getNameKey, isDuplicate } from '../duplicates';
-import { hasCoordinates, type Coordinates } from '../geo';
+import { hasCoordinates, RADIANS_PER_DEGREE, type Coordinates } from '../geo';
 import type { Place, PlaceFields } from '../place';
 import { getTextIdentity } from './externalIds';
 
@@ -17,7 +17,8 @@ interface SavedPlaceIndex {
 function getCellKey({ lat, lng }: Coordinates, rowOffset = 0, columnOffset = 0): string {
   const row = Math.round(lat / CELL_SIZE_DEGREES) + rowOffset;
   // A degree of longitude shrinks towards the poles.
-  const cellWidthDegrees = CELL_SIZE_DEGREES / Math.cos((row * CELL_SIZE_DEGREES * Math.PI) / 180);
+  const cellWidthDegrees =
+    CELL_SIZE_DEGREES / Math.cos(row * CELL_SIZE_DEGREES * RADIANS_PER_DEGREE);
   return `${row},${Math.round(lng / cellWidthDegrees) + columnOffset}`;
 }
 

@@ -1,4 +1,4 @@
-import type { Coordinates } from '../geo';
+import { RADIANS_PER_DEGREE, type Coordinates } from '../geo';
 import { clampNumber } from '../numbers';
 
 const MAX_LATITUDE = 85.051129;
@@ -11,8 +11,8 @@ export interface MercatorPoint {
   y: number;
 }
 
-function convertToRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
+function getLatitudeRadians(lat: number): number {
+  return clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
 }
 
 /** MapLibre reports longitudes beyond ±180 on the repeated copies of the world. */
@@ -21,13 +21,13 @@ export function wrapLongitude(lng: number): number {
 }
 
 export function projectCoordinates({ lat, lng }: Coordinates): MercatorPoint {
-  const latRadians = convertToRadians(clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE));
+  const latRadians = getLatitudeRadians(lat);
   return { x: lng / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latRadians)) / (2 * Math.PI) };
 }
 
 export function unprojectPoint({ x, y }: MercatorPoint): Coordinates {
   const latRadians = Math.atan(Math.sinh((0.5 - clampNumber(y, 0, 1)) * 2 * Math.PI));
-  return { lat: (latRadians * 180) / Math.PI, lng: (x - 0.5) * 360 };
+  return { lat: latRadians / RADIANS_PER_DEGREE, lng: (x - 0.5) * 360 };
 }
 
 /** Returns the width and height of the world at `zoom`, in points. */
@@ -36,6 +36,6 @@ export function getWorldSize(zoom: number): number {
 }
 
 export function getMetresPerPoint(lat: number, zoom: number): number {
-  const latRadians = convertToRadians(clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE));
+  const latRadians = getLatitudeRadians(lat);
   return (EQUATOR_LENGTH_M * Math.cos(latRadians)) / getWorldSize(zoom);
 }

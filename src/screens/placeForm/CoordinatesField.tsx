@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { parseCoordinatePair } from '../../domain/coordinateText';
 import { formatCoordinates } from '../../domain/format';
+import { getCoordinates } from '../../domain/geo';
 import { containsLink } from '../../domain/locationText';
 import {
   getPastedFields,
@@ -25,7 +26,8 @@ export function CoordinatesField(): ReactNode {
     field: { ref, value: typedText },
     fieldState,
   } = useController({ control: form.control, name: 'coordinatesText' });
-  const formattedText = lat === null || lng === null ? '' : formatCoordinates({ lat, lng });
+  const pin = getCoordinates({ lat, lng });
+  const formattedText = pin ? formatCoordinates(pin) : '';
   const text = typedText ?? formattedText;
   const [linkWithoutPin, setLinkWithoutPin] = useState<PastedLocation | null>(null);
 

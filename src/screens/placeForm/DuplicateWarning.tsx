@@ -4,7 +4,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { Notice } from '../../components/Notice';
 import { isDuplicate } from '../../domain/duplicates';
 import { formatDistance } from '../../domain/format';
-import { getOptionalDistanceM } from '../../domain/geo';
+import { getCoordinates, getOptionalDistanceM } from '../../domain/geo';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
@@ -30,8 +30,7 @@ export function DuplicateWarning({ ownId }: { ownId: string | undefined }): Reac
   // Between the commit and the navigation, a new place would match itself.
   if (!duplicate || isSubmitting) return null;
 
-  const distanceM =
-    getOptionalDistanceM(lat === null || lng === null ? null : { lat, lng }, duplicate) ?? 0;
+  const distanceM = getOptionalDistanceM(getCoordinates({ lat, lng }), duplicate) ?? 0;
   const location =
     distanceM < MIN_REPORTED_DISTANCE_M
       ? 'in your places'

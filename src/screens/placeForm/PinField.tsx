@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { MiniMap } from '../../components/map/MiniMap';
-import type { OptionalCoordinates } from '../../domain/geo';
+import { getCoordinates, type OptionalCoordinates } from '../../domain/geo';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { StackScreenProps } from '../../types/routes';
 import { setFormValues, usePlaceFormContext } from './formValues';
@@ -19,7 +19,8 @@ export function PinField(): ReactNode {
     control: form.control,
     name: ['lat', 'lng', 'category'],
   });
-  const pin = lat === null || lng === null ? null : { lat, lng, category };
+  const coordinates = getCoordinates({ lat, lng });
+  const pin = coordinates && { ...coordinates, category };
 
   const applyPickedPin = useEffectEvent((coordinates: OptionalCoordinates) => {
     setFormValues(form, coordinates);

@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 
-import type { Coordinates } from '../../domain/geo';
+import { getCoordinates, type Coordinates } from '../../domain/geo';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { StackScreenProps } from '../../types/routes';
 import type { PlaceFormApi } from './formValues';
@@ -13,7 +13,7 @@ export function usePinPicker(form: PlaceFormApi): (center?: Coordinates) => void
 
   return function openPinPicker(center) {
     const { lat, lng, category } = form.getValues();
-    const initialPin = lat === null || lng === null ? null : { lat, lng };
+    const initialPin = getCoordinates({ lat, lng });
     Keyboard.dismiss();
     navigation.navigate('PinPicker', {
       initialPin,
