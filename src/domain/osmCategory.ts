@@ -1,4 +1,5 @@
-import { CATEGORIES, DEFAULT_CATEGORY, type Category } from '../constants/categories';
+import { DEFAULT_CATEGORY, type Category } from '../constants/categories';
+import { indexCategoriesByKeyword } from './categoryKeywords';
 
 /** OpenStreetMap tag values that identify a category under any key. */
 const VALUES_BY_CATEGORY: Record<Category, string> = {
@@ -16,13 +17,9 @@ const VALUES_BY_CATEGORY: Record<Category, string> = {
     concert_hall events_venue boat_rental bicycle_rental dive_centre winter_sports`,
 };
 
-const CATEGORY_BY_VALUE = new Map(
-  CATEGORIES.flatMap((category) =>
-    VALUES_BY_CATEGORY[category].split(/\s+/).map((value) => [value, category] as const),
-  ),
-);
+const CATEGORIES_BY_VALUE = indexCategoriesByKeyword(VALUES_BY_CATEGORY);
 
-const CATEGORY_BY_KEY = new Map<string, Category>([
+const CATEGORIES_BY_KEY = new Map<string, Category>([
   ['shop', 'shop'],
   ['craft', 'shop'],
   ['natural', 'park'],
@@ -32,5 +29,5 @@ const CATEGORY_BY_KEY = new Map<string, Category>([
 ]);
 
 export function getOsmCategory(osmKey = '', osmValue = ''): Category {
-  return CATEGORY_BY_VALUE.get(osmValue) ?? CATEGORY_BY_KEY.get(osmKey) ?? DEFAULT_CATEGORY;
+  return CATEGORIES_BY_VALUE.get(osmValue) ?? CATEGORIES_BY_KEY.get(osmKey) ?? DEFAULT_CATEGORY;
 }

@@ -1,4 +1,5 @@
-import { CATEGORIES, type Category } from '../../constants/categories';
+import type { Category } from '../../constants/categories';
+import { indexCategoriesByKeyword } from '../categoryKeywords';
 import { normalizeSearchText } from '../search';
 
 /** Singular, normalized words from icon names, OpenStreetMap tags and users' own list names. */
@@ -20,11 +21,7 @@ const CATEGORY_KEYWORDS: Record<Category, string> = {
     amusementpark`,
 };
 
-const CATEGORIES_BY_KEYWORD = new Map(
-  CATEGORIES.flatMap((category) =>
-    CATEGORY_KEYWORDS[category].split(/\s+/).map((keyword) => [keyword, category] as const),
-  ),
-);
+const CATEGORIES_BY_KEYWORD = indexCategoriesByKeyword(CATEGORY_KEYWORDS);
 
 function matchKeyword(word: string): Category | undefined {
   const singular = word.replace(/ies$/, 'y').replace(/(ch)es$|s$/, '$1');
