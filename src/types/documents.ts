@@ -1,10 +1,8 @@
+import type { ByteSource } from '../domain/byteSource';
+
 /** A temporary copy of the file that the user chose. The caller deletes it. */
-export interface PickedDocument {
+export interface PickedDocument extends ByteSource {
   name: string;
-  /** In bytes. */
-  size: number;
-  /** Returns fewer than `length` bytes at the end of the file. */
-  readBytes(offset: number, length: number): Promise<Uint8Array>;
   /** Has no effect if the copy is missing. */
   delete(): Promise<void>;
 }

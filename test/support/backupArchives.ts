@@ -6,13 +6,6 @@ import { createPhoto } from './factories';
 
 export const PHOTO_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
 
-export function createByteSource(bytes) {
-  return {
-    size: bytes.length,
-    readBytes: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
-  };
-}
-
 /** Returns a backup's files by path, with `PHOTO_BYTES` for each `photoId` in `records`. */
 export function buildBackupFiles(records) {
   const photos = records.flatMap(({ photoId }) => (photoId ? createPhoto({ id: photoId }) : []));

@@ -4,9 +4,9 @@ import { createFakeDocumentPicker } from '../../dev/fakes/fakeDocumentPicker';
 import { createFakeSharing } from '../../dev/fakes/fakeSharing';
 import { upsertPhotos } from '../../src/database/photoQueries';
 import { getDefaultSelection } from '../../src/domain/backup/restorePlan';
+import { createByteSource } from '../../src/domain/byteSource';
 import { createExportService } from '../../src/services/backup/exportService';
 import { createRestoreService } from '../../src/services/backup/restoreService';
-import { createByteSource } from './backupArchives';
 import { createPhoto } from './factories';
 import { createTestContext } from './testContext';
 

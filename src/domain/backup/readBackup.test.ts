@@ -4,10 +4,10 @@ import { strToU8, zipSync } from 'fflate';
 import {
   buildBackupArchive,
   buildBackupFiles,
-  createByteSource,
   PHOTO_BYTES,
 } from '../../../test/support/backupArchives';
 import { createPhoto, createPlace } from '../../../test/support/factories';
+import { createByteSource } from '../byteSource';
 import { BackupError } from './backupError';
 import { isBackupArchive, readBackup } from './readBackup';
 

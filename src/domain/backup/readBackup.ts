@@ -1,5 +1,6 @@
 import { strFromU8 } from 'fflate';
 
+import type { ByteSource } from '../byteSource';
 import { BYTES_PER_MB } from '../fileSize';
 import type { Photo } from '../photo';
 import type { PlaceRecord } from '../place';
@@ -12,13 +13,7 @@ import {
   type PlacesFile,
   type PlacesFileErrorCode,
 } from '../sync/placesFile';
-import {
-  readZipEntries,
-  ZipError,
-  type ByteSource,
-  type ZipEntry,
-  type ZipErrorCode,
-} from '../zip/zipReader';
+import { readZipEntries, ZipError, type ZipEntry, type ZipErrorCode } from '../zip/zipReader';
 import { BackupError, type BackupErrorCode } from './backupError';
 
 // The app's own photos, at most 1600 px on each side, stay below 3 MB.

@@ -1,4 +1,4 @@
-import type { ByteSource } from '../zip/zipReader';
+import type { ByteSource } from '../byteSource';
 import type { ParsedImport } from './types';
 
 /**

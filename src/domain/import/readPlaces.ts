@@ -1,11 +1,11 @@
-import type { ByteSource } from '../zip/zipReader';
+import { createByteSource, type ByteSource } from '../byteSource';
 import { convertEntry, finalizePlace } from './convertEntry';
 import { getBaseName } from './fileNames';
 import { checkDataSize, checkPlaceCount, ImportError } from './importError';
 import { mergeRepeatedPlaces } from './mergeRepeatedPlaces';
 import { readTextFile } from './readTextFile';
 import type { FileEntry, ImportedPlace, ParsedImport, SkippedEntry } from './types';
-import { createByteSource, isArchive, unpackArchive, type ArchiveFile } from './unpackArchive';
+import { isArchive, unpackArchive, type ArchiveFile } from './unpackArchive';
 
 /** An unreadable file is reported as skipped, because an export also holds unrelated files. */
 function readArchiveFile({ path, bytes }: ArchiveFile): FileEntry[] {

@@ -1,6 +1,6 @@
 import { buildZip, parseFixture, readImportFixture } from '../../../test/support/importFiles';
+import { createByteSource } from '../byteSource';
 import { parseImportFile } from './parseImportFile';
-import { createByteSource } from './unpackArchive';
 
 const MEGABYTE = 1024 * 1024;
 const KML = readImportFixture('bookmarks.kml');

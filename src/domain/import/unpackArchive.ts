@@ -1,4 +1,5 @@
-import { readZipEntries, ZipError, type ByteSource, type ZipEntry } from '../zip/zipReader';
+import { createByteSource, type ByteSource } from '../byteSource';
+import { readZipEntries, ZipError, type ZipEntry } from '../zip/zipReader';
 import { getBaseName, hasArchiveExtension } from './fileNames';
 import { checkDataSize, ImportError } from './importError';
 import { hasPlaceFileExtension } from './readTextFile';
@@ -8,13 +9,6 @@ const WORKBOOK_ENTRY_PATTERN = /^(xl\/workbook\.|content\.xml$|Index\/Document\.
 export interface ArchiveFile {
   path: string;
   bytes: Uint8Array;
-}
-
-export function createByteSource(bytes: Uint8Array): ByteSource {
-  return {
-    size: bytes.length,
-    readBytes: async (offset, length) => bytes.subarray(offset, offset + length),
-  };
 }
 
 export async function isArchive(fileName: string, source: ByteSource): Promise<boolean> {

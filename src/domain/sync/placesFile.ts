@@ -1,9 +1,10 @@
+import { BYTES_PER_MB } from '../fileSize';
 import { compareStrings } from '../text';
 import { getEntryFields, getEntryId } from './fileEntries';
 
 export const PLACES_FILE_NAME = 'places.json';
 export const PLACES_FILE_MAX_MB = 64;
-export const PLACES_FILE_MAX_BYTES = PLACES_FILE_MAX_MB * 1024 * 1024;
+export const PLACES_FILE_MAX_BYTES = PLACES_FILE_MAX_MB * BYTES_PER_MB;
 
 const FORMAT = 'someplace';
 const VERSION = 1;

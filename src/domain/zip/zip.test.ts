@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
-import { createByteSource } from '../../../test/support/backupArchives';
+import { createByteSource } from '../byteSource';
 import { readZipEntries, ZipError } from './zipReader';
 import { createZipWriter } from './zipWriter';
 

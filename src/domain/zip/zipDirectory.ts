@@ -1,5 +1,8 @@
 import { strFromU8 } from 'fflate';
 
+import type { ByteSource } from '../byteSource';
+import { BYTES_PER_MB } from '../fileSize';
+
 // The record layouts are in sections 4.3 and 4.5 of PKWARE's APPNOTE.TXT.
 const END_RECORD = { signature: 0x06054b50, size: 22 };
 const ZIP64_LOCATOR = { signature: 0x07064b50, size: 20 };
@@ -12,16 +15,10 @@ const ZIP64_PLACEHOLDER = 0xffffffff;
 const ENCRYPTED_FLAG = 1;
 const COMMENT_MAX_BYTES = 0xffff;
 // About 300,000 entries.
-const DIRECTORY_MAX_BYTES = 32 * 1024 * 1024;
+const DIRECTORY_MAX_BYTES = 32 * BYTES_PER_MB;
 
 export const STORE_METHOD = 0;
 export const DEFLATE_METHOD = 8;
-
-export interface ByteSource {
-  size: number;
-  /** Returns fewer than `length` bytes at the end of the source. */
-  readBytes(offset: number, length: number): Promise<Uint8Array>;
-}
 
 /** `unsupported` is an encrypted entry or a compression method other than store and deflate. */
 export type ZipErrorCode = 'notZip' | 'damaged' | 'unsupported';

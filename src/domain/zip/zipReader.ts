@@ -1,6 +1,7 @@
 import { buf as computeCrc } from 'crc-32';
 import { inflateSync, strFromU8 } from 'fflate';
 
+import type { ByteSource } from '../byteSource';
 import {
   DEFLATE_METHOD,
   readDirectoryHeaders,
@@ -8,11 +9,10 @@ import {
   readRange,
   STORE_METHOD,
   ZipError,
-  type ByteSource,
   type DirectoryHeader,
 } from './zipDirectory';
 
-export { ZipError, type ByteSource, type ZipErrorCode } from './zipDirectory';
+export { ZipError, type ZipErrorCode } from './zipDirectory';
 
 const MAGIC_NUMBER = 'PK';
 const LOCAL_HEADER_SIZE = 30;

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildBackupArchive, createByteSource } from '../../../test/support/backupArchives';
+import { buildBackupArchive } from '../../../test/support/backupArchives';
 import { createBackupContext } from '../../../test/support/backupContext';
 import { createPlace, createTombstone } from '../../../test/support/factories';
 import { getDefaultSelection } from '../../domain/backup/restorePlan';
+import { createByteSource } from '../../domain/byteSource';
 import { getPhotoPath } from '../../domain/photo';
 
 const LATER = '2027-01-05T10:00:00.000Z';

@@ -18,10 +18,10 @@ import {
   findRequiredPhotos,
   type RestoreReview,
 } from '../../domain/backup/restoreReview';
+import type { ByteSource } from '../../domain/byteSource';
 import { ignoreError } from '../../domain/errors';
 import type { Photo } from '../../domain/photo';
 import { isPlace, type PlaceRecord } from '../../domain/place';
-import type { ByteSource } from '../../domain/zip/zipReader';
 import type { FileStorage } from '../../types/fileStorage';
 import type { Clock } from '../../types/system';
 import type { PhotoFiles } from '../photoFiles';

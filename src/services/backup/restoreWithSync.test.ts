@@ -1,7 +1,8 @@
-import { buildBackupArchive, createByteSource } from '../../../test/support/backupArchives';
+import { buildBackupArchive } from '../../../test/support/backupArchives';
 import { createPhoto, createPlace } from '../../../test/support/factories';
 import { createSyncFixture } from '../../../test/support/webdav/syncFixture';
 import { getDefaultSelection } from '../../domain/backup/restorePlan';
+import { createByteSource } from '../../domain/byteSource';
 import { createRestoreService } from './restoreService';
 
 const place = createPlace({ photoId: createPhoto().id });
