@@ -28,11 +28,11 @@ const MESSAGES = {
 type ImportErrorCode = keyof typeof MESSAGES;
 
 export class ImportError extends UserFacingError {
-  readonly code: ImportErrorCode;
-
-  constructor(code: ImportErrorCode, lineNumber?: number) {
+  constructor(
+    readonly code: ImportErrorCode,
+    lineNumber?: number,
+  ) {
     super(lineNumber ? `${MESSAGES[code]} See line ${lineNumber}.` : MESSAGES[code]);
-    this.code = code;
   }
 }
 

@@ -117,11 +117,8 @@ export type SyncErrorCode = keyof typeof SYNC_ERRORS;
 
 /** Has no `cause`, because an axios error holds the request's credentials. */
 export class SyncError extends Error {
-  readonly code: SyncErrorCode;
-
-  constructor(code: SyncErrorCode) {
+  constructor(readonly code: SyncErrorCode) {
     super(`Sync failed: code=${code}`);
-    this.code = code;
   }
 }
 
