@@ -45,7 +45,7 @@ export const states: ScreenState[] = [
     async setUp(page) {
       await openReview(page);
       await page.evaluate(() =>
-        window.someplace.stores.import.setState({ step: { status: 'reading' } }),
+        window.someplace.stores.import.setState({ step: { name: 'reading' } }),
       );
     },
     getSubject: (page) => getHeading(page, 'Reading your file…'),

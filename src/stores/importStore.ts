@@ -1,17 +1,24 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Category } from '../constants/categories';
-import { describeError } from '../domain/errors';
 import type { ImportReview } from '../domain/import/importReview';
 import type { ImportService } from '../services/importService';
 import type { PickedDocument } from '../types/documents';
 
+export interface ImportReviewStep {
+  name: 'review';
+  review: ImportReview;
+  /** From 0 to 1, while the places are being written. */
+  progress?: number;
+  /** The reason why the previous attempt failed. */
+  error?: unknown;
+}
+
 type ImportStep =
-  | { status: 'reading' }
-  | { status: 'unreadable'; errorMessage: string }
-  /** `progress` is set while the places are being written, `errorMessage` after that failed. */
-  | { status: 'review'; review: ImportReview; progress?: number; errorMessage?: string }
-  | { status: 'imported'; placeIds: string[] };
+  | { name: 'reading' }
+  | { name: 'unreadable'; error: unknown }
+  | ImportReviewStep
+  | { name: 'imported'; placeIds: string[] };
 
 export interface ImportState {
   fileName: string;
@@ -46,21 +53,21 @@ export function createImportStore({
       async openDocument(document) {
         sessionId += 1;
         const setStep = createStepSetter();
-        set({ fileName: document.name, step: { status: 'reading' } });
+        set({ fileName: document.name, step: { name: 'reading' } });
         try {
-          setStep({ status: 'review', review: await importService.reviewDocument(document) });
+          setStep({ name: 'review', review: await importService.reviewDocument(document) });
         } catch (error) {
-          setStep({ status: 'unreadable', errorMessage: describeError(error) });
+          setStep({ name: 'unreadable', error });
         }
       },
 
       async confirmImport(fallbackCategory) {
         const { step } = get();
-        if (step?.status !== 'review' || step.progress !== undefined) return;
+        if (step?.name !== 'review' || step.progress !== undefined) return;
         const { review } = step;
         const setStep = createStepSetter();
         const setProgress = (progress: number): void =>
-          setStep({ status: 'review', review, progress });
+          setStep({ name: 'review', review, progress });
         setProgress(0);
         try {
           const places = await importService.importPlaces(
@@ -68,9 +75,9 @@ export function createImportStore({
             fallbackCategory,
             setProgress,
           );
-          setStep({ status: 'imported', placeIds: places.map((place) => place.id) });
+          setStep({ name: 'imported', placeIds: places.map((place) => place.id) });
         } catch (error) {
-          setStep({ status: 'review', review, errorMessage: describeError(error) });
+          setStep({ name: 'review', review, error });
         }
       },
 

@@ -7,7 +7,7 @@ import type { RestoreResult, RestoreService } from '../services/backup/restoreSe
 import { deleteTemporaryFile } from '../services/backup/temporaryFiles';
 import type { PickedDocument } from '../types/documents';
 
-export interface ReviewStep {
+export interface RestoreReviewStep {
   name: 'review';
   fileName: string;
   review: RestoreReview;
@@ -19,7 +19,7 @@ export interface ReviewStep {
 type RestoreStep =
   | { name: 'opening' }
   | { name: 'unreadable'; error: unknown }
-  | ReviewStep
+  | RestoreReviewStep
   | { name: 'restoring'; progress: Progress | null }
   | { name: 'restored'; result: RestoreResult };
 

@@ -1,23 +1,51 @@
 import { useEffect, type ReactNode } from 'react';
 
 import { Screen } from '../../components/Screen';
+import { ScreenContent } from '../../components/ScreenContent';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Spinner } from '../../components/Spinner';
+import { StatusView } from '../../components/StatusView';
+import { UnreadableFile } from '../../components/UnreadableFile';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useStartImport } from '../../hooks/useStartImport';
 import { ImportedView } from './ImportedView';
-import { ReadingView, UnreadableView } from './FileStatusViews';
 import { ReviewView } from './ReviewView';
 
+function CurrentStep(): ReactNode {
+  const step = useAppStore('import', (state) => state.step);
+  const fileName = useAppStore('import', (state) => state.fileName);
+  const startImport = useStartImport();
+
+  if (step?.name === 'review') return <ReviewView fileName={fileName} step={step} />;
+  if (step?.name === 'imported') return <ImportedView placeIds={step.placeIds} />;
+  return (
+    <ScreenContent>
+      {step?.name === 'reading' && (
+        <StatusView
+          illustration={<Spinner size="large" />}
+          title="Reading your file…"
+          message={fileName}
+        />
+      )}
+      {step?.name === 'unreadable' && (
+        <UnreadableFile
+          title="Couldn’t read this file"
+          error={step.error}
+          onChooseFile={startImport}
+        />
+      )}
+    </ScreenContent>
+  );
+}
+
 export function ImportReviewScreen(): ReactNode {
-  const { step, fileName, closeImport } = useAppStore('import', (state) => state);
+  const closeImport = useAppStore('import', (state) => state.closeImport);
   useEffect(() => closeImport, [closeImport]);
 
   return (
     <Screen>
       <ScreenHeader title="Import places" />
-      {step?.status === 'reading' && <ReadingView fileName={fileName} />}
-      {step?.status === 'unreadable' && <UnreadableView message={step.errorMessage} />}
-      {step?.status === 'review' && <ReviewView fileName={fileName} {...step} />}
-      {step?.status === 'imported' && <ImportedView placeIds={step.placeIds} />}
+      <CurrentStep />
     </Screen>
   );
 }

@@ -8,28 +8,23 @@ import { ScreenContent } from '../../components/ScreenContent';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { Section } from '../../components/Section';
 import { DEFAULT_CATEGORY } from '../../constants/categories';
+import { describeError } from '../../domain/errors';
 import { formatCount } from '../../domain/format';
-import type { ImportReview } from '../../domain/import/importReview';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useStartImport } from '../../hooks/useStartImport';
+import type { ImportReviewStep } from '../../stores/importStore';
 import { ImportingView } from './ImportingView';
 import { getImportedGroups, getSkippedGroups } from './reviewGroups';
 import { ReviewSection } from './ReviewSection';
 
 interface ReviewViewProps {
   fileName: string;
-  review: ImportReview;
-  progress?: number;
-  errorMessage?: string;
+  step: ImportReviewStep;
 }
 
-export function ReviewView({
-  fileName,
-  review,
-  progress,
-  errorMessage,
-}: ReviewViewProps): ReactNode {
+export function ReviewView({ fileName, step }: ReviewViewProps): ReactNode {
+  const { review, progress, error } = step;
   const confirmImport = useAppStore('import', (state) => state.confirmImport);
   const startImport = useStartImport();
   const [category, setCategory] = useState(DEFAULT_CATEGORY);
@@ -43,9 +38,9 @@ export function ReviewView({
   return (
     <>
       <ScreenContent>
-        {errorMessage ? (
-          <Notice tone="danger" title="Nothing was imported" message={errorMessage} />
-        ) : null}
+        {error !== undefined && (
+          <Notice tone="danger" title="Nothing was imported" message={describeError(error)} />
+        )}
         <FileCard title={title} fileName={fileName} />
         {newCount === 0 && foundCount > 0 && (
           <Notice

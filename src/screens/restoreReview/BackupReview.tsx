@@ -11,7 +11,7 @@ import { describeError } from '../../domain/errors';
 import { formatCount } from '../../domain/format';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStore } from '../../hooks/useAppStore';
-import type { ReviewStep } from '../../stores/restoreStore';
+import type { RestoreReviewStep } from '../../stores/restoreStore';
 import { BackupCard } from './BackupCard';
 import { PlaceChecklist } from './PlaceChecklist';
 import { RestoreCounts } from './RestoreCounts';
@@ -21,7 +21,7 @@ function getRestoreLabel(removedCount: number, skipsDamagedPhotos: boolean): str
   return removedCount > 0 ? `${label} and delete ${formatCount(removedCount, 'place')}` : label;
 }
 
-export function BackupReview({ step }: { step: ReviewStep }): ReactNode {
+export function BackupReview({ step }: { step: RestoreReviewStep }): ReactNode {
   const { fileName, review, selection, error } = step;
   const navigation = useAppNavigation();
   const changeSelection = useAppStore('restore', (state) => state.changeSelection);

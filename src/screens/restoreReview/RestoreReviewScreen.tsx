@@ -8,14 +8,16 @@ import { ScreenContent } from '../../components/ScreenContent';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Spinner } from '../../components/Spinner';
 import { StatusView } from '../../components/StatusView';
+import { UnreadableFile } from '../../components/UnreadableFile';
 import { useAppStore } from '../../hooks/useAppStore';
+import { usePickDocument } from '../../hooks/usePickDocument';
 import { BackupReview } from './BackupReview';
 import { RestoreComplete } from './RestoreComplete';
-import { UnreadableBackup } from './UnreadableBackup';
 
 function CurrentStep(): ReactNode {
   const step = useAppStore('restore', (state) => state.step);
   const cancelRestore = useAppStore('restore', (state) => state.cancelRestore);
+  const pickBackup = usePickDocument(useAppStore('restore', (state) => state.openBackup));
   // Going back cancels and returns to the review, which shows that nothing was restored.
   usePreventRemove(step?.name === 'restoring', cancelRestore);
 
@@ -25,7 +27,13 @@ function CurrentStep(): ReactNode {
       {step?.name === 'opening' && (
         <StatusView illustration={<Spinner size="large" />} title="Reading your backup…" />
       )}
-      {step?.name === 'unreadable' && <UnreadableBackup error={step.error} />}
+      {step?.name === 'unreadable' && (
+        <UnreadableFile
+          title="Can’t restore this file"
+          error={step.error}
+          onChooseFile={pickBackup}
+        />
+      )}
       {step?.name === 'restoring' && (
         <StatusView icon="archive-outline" title="Restoring your backup…">
           <PhotoProgress progress={step.progress} />
