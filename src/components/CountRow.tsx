@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { formatInteger } from '../domain/format';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Chevron } from './Chevron';
 import { ListRow, type ListRowProps } from './ListRow';
 
 interface CountRowProps extends Omit<ListRowProps, 'trailing'> {
@@ -19,7 +19,7 @@ export function CountRow({ count, ...rowProps }: CountRowProps): ReactNode {
       trailing={
         <>
           <AppText weight="semibold">{countText}</AppText>
-          {rowProps.onPress && <Icon name="chevron-forward" color="textMuted" isFixedSize />}
+          {rowProps.onPress && <Chevron />}
         </>
       }
     />

@@ -5,6 +5,7 @@ import type { ColorName } from '../constants/colors';
 import { SIZES, SPACING } from '../constants/layout';
 import { useIsStackedLayout } from '../hooks/useIsStackedLayout';
 import { AppText } from './AppText';
+import { Chevron } from './Chevron';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -62,11 +63,7 @@ export function ListRow({
       style={styles.row}
     >
       {content}
-      {trailing === undefined ? (
-        <Icon name="chevron-forward" color="textMuted" isFixedSize />
-      ) : (
-        trailing
-      )}
+      {trailing === undefined ? <Chevron /> : trailing}
     </Touchable>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { Chevron } from '../../components/Chevron';
 import { IconButton } from '../../components/IconButton';
 import { MapCard } from '../../components/map/MapCard';
 import { PlaceRow } from '../../components/PlaceRow';
@@ -54,7 +54,7 @@ export function PlaceCallout({ place, selection }: PlaceCalloutProps): ReactNode
     <MapCard footer={spotPlaces.length > 1 && pager}>
       <PlaceRow
         place={place}
-        trailing={<Icon name="chevron-forward" color="textMuted" isFixedSize />}
+        trailing={<Chevron />}
         onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
       />
     </MapCard>
