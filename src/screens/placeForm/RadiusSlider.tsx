@@ -5,7 +5,6 @@ import { AppText } from '../../components/AppText';
 import { Slider } from '../../components/Slider';
 import { SPACING } from '../../constants/layout';
 import { REMINDER_RADIUS_MAX_M, REMINDER_RADIUS_MIN_M } from '../../constants/limits';
-import { LARGE_TEXT_SCALE } from '../../constants/typography';
 import { formatDistance } from '../../domain/format';
 import { describeWalkingTime } from '../../domain/reminderText';
 import { useServices } from '../../hooks/useServices';
@@ -21,7 +20,7 @@ interface RadiusSliderProps {
 export function RadiusSlider({ radiusM, onChange }: RadiusSliderProps): ReactNode {
   const { unitSystem } = useServices().locale;
   // Wrapping by width would depend on the value, and move the track during a drag.
-  const isStacked = useTheme().textScale >= LARGE_TEXT_SCALE;
+  const isStacked = useTheme().isLargeText;
   const radius = formatDistance(radiusM, unitSystem);
   const walkingTime = describeWalkingTime(radiusM);
 
