@@ -67,7 +67,9 @@ const config: ExpoConfig = {
   plugins: [
     // Mods run in reverse order, so this one precedes the plugins whose output it edits.
     './plugins/withoutUnusedIosCapabilities.ts',
+    './plugins/withFontScaleChanges.ts',
     './plugins/withLegacyCameraStorage.ts',
+    './plugins/withSceneLifeCycle.ts',
     './plugins/withSelfHostedServers.ts',
     ['./plugins/withAndroidDarkBackground.ts', { color: PALETTES.dark.background }],
     '@maplibre/maplibre-react-native',
@@ -83,6 +85,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-local-authentication', { faceIDPermission: USAGE_DESCRIPTIONS.faceId }],
+    // The app is in English, and its sliders, switches and swipes assume left-to-right.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-location',
       {

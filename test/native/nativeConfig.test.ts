@@ -77,6 +77,14 @@ describe('iOS', () => {
     expect(ios.infoPlist.UIBackgroundModes).toEqual(['location', 'processing']);
   });
 
+  test('adopts the scene life cycle', () => {
+    const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+    ]);
+  });
+
   test('requires HTTPS for public hosts', () => {
     expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
   });
@@ -124,6 +132,12 @@ describe('Android', () => {
 
   test('turns cloud backup off', () => {
     expect(application.$['android:allowBackup']).toBe('false');
+  });
+
+  test.each(['fontScale', 'locale', 'uiMode'])('keeps the activity when %s changes', (name) => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(android.manifest);
+
+    expect(activity.$['android:configChanges'].split('|')).toContain(name);
   });
 
   test('applies the network security config', () => {
