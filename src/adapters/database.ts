@@ -5,5 +5,6 @@ import type { DatabaseConnection } from '../types/database';
 export const DATABASE_NAME = 'someplace.db';
 
 export function openConnection(): Promise<DatabaseConnection> {
-  return openDatabaseAsync(DATABASE_NAME);
+  // On Android, a cached connection is closed as soon as any JS object that shares it is collected.
+  return openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
 }
