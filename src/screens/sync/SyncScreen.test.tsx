@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { SYNC_LOGIN } from '../../../dev/syncLogin';
 import { renderApp } from '../../../test/support/renderApp';
@@ -55,6 +57,19 @@ test('Test connection reports success and saves nothing', async () => {
 
   expect(screen.getByText('The connection works')).toBeOnTheScreen();
   expect(device.secretStorage.secrets.size).toBe(0);
+});
+
+test('the screen scrolls to the result only after the keyboard has closed', async () => {
+  let closeKeyboard;
+  KeyboardController.dismiss.mockReturnValueOnce(
+    new Promise((resolve) => (closeKeyboard = resolve)),
+  );
+  await testUrlWithMock('https://cloud.example.org/places/');
+  ScrollView.prototype.scrollTo.mockClear();
+
+  await performAction(closeKeyboard);
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0 });
 });
 
 test('editing a field removes the test result', async () => {

@@ -1,7 +1,9 @@
 import { useRef, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { Keyboard } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import {
+  KeyboardController,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -26,11 +28,15 @@ export function SyncScreen(): ReactNode {
   const isTesting = status.state === 'testing';
   const isConnecting = status.state === 'connecting';
 
+  async function scrollToNotice(): Promise<void> {
+    // While the keyboard closes, the scroll view restores its earlier offset on every frame.
+    await KeyboardController.dismiss();
+    scrollViewRef.current?.scrollTo({ y: 0 });
+  }
+
   function submitForm(action: (account: SyncAccount) => Promise<void>): Promise<void> {
     return form.handleSubmit((account) => {
-      // The result appears in the notice at the top.
-      Keyboard.dismiss();
-      scrollViewRef.current?.scrollTo({ y: 0 });
+      void scrollToNotice();
       void action(account);
     })();
   }
