@@ -54,7 +54,7 @@ export function ToastCard({
             color={isError ? 'danger' : 'success'}
           />
         )}
-        <View style={[styles.texts, isStacked && styles.stackedTexts]}>
+        <View style={[styles.texts, isStacked ? styles.stackedTexts : styles.rowTexts]}>
           <AppText role="alert" variant="label">
             {title}
           </AppText>
@@ -98,8 +98,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     boxShadow: SHADOWS.floating,
   },
   stacked: { flexWrap: 'wrap' },
-  texts: { flex: 1, paddingVertical: SPACING.md },
+  texts: { paddingVertical: SPACING.md },
+  rowTexts: { flex: 1 },
   // Yoga gives a row's only flexible child a basis of 0, so its text would not cause a wrap.
-  stackedTexts: { flexBasis: '100%' },
+  stackedTexts: { width: '100%' },
   action: { marginLeft: 'auto', marginRight: -SPACING.md },
 }));
