@@ -2,6 +2,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ListCell } from '../../components/ListCell';
 import { RowFrame } from '../../components/RowFrame';
 import { SPACING } from '../../constants/layout';
 import type { PlaceEntry } from '../../domain/placeIndex';
@@ -28,6 +29,7 @@ export function ReminderList({ entries }: { entries: PlaceEntry[] }): ReactNode 
     <FlashList
       data={items.filter((item) => item.type === 'row')}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       keyExtractor={({ place }) => place.id}
       // A scroll anchor would follow the first row when a new position reorders the list.
       maintainVisibleContentPosition={{ disabled: true }}
