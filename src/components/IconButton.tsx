@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { ColorName } from '../constants/colors';
-import { RADIUS, SHADOWS, SPACING } from '../constants/layout';
+import { BORDER_WIDTH, RADIUS, SHADOWS, SPACING } from '../constants/layout';
 import { createStylesHook } from '../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -43,8 +43,10 @@ const useStyles = createStylesHook(({ colors }) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
   plain: {},
   floating: {
-    padding: SPACING.md + SPACING.xxs,
+    padding: SPACING.md + BORDER_WIDTH,
     borderRadius: RADIUS.control,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },

@@ -61,7 +61,7 @@ export function Notice({
   return (
     <View style={[styles.notice, !isStacked && styles.row, { backgroundColor }]}>
       <Icon name={icon ?? toneIcon} color={color} />
-      <View style={!isStacked && styles.rowTexts}>
+      <View style={!isStacked && [styles.rowTexts, !message && styles.singleLine]}>
         <AppText role="alert" variant="label" weight="bold" color={color}>
           {title}
         </AppText>
@@ -71,7 +71,7 @@ export function Notice({
           </AppText>
         ) : null}
         {action && (
-          <View style={styles.actions}>
+          <View style={[styles.actions, !isStacked && !message && styles.singleLineActions]}>
             <ActionButton {...action} color={color} />
             {secondaryAction && <ActionButton {...secondaryAction} color={color} />}
           </View>
@@ -85,12 +85,14 @@ const styles = StyleSheet.create({
   notice: { gap: SPACING.xs, padding: SPACING.md + SPACING.xxs, borderRadius: RADIUS.control },
   row: { flexDirection: 'row', gap: SPACING.sm + SPACING.xxs },
   rowTexts: { flex: 1 },
+  singleLine: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACING.xl,
     marginBottom: -SPACING.sm,
   },
+  singleLineActions: { marginTop: -SPACING.md, marginBottom: -SPACING.md },
   action: { maxWidth: '100%', justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

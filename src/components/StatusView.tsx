@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { ColorName } from '../constants/colors';
 import { RADIUS, SIZES, SPACING } from '../constants/layout';
@@ -10,8 +9,6 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 const ACTIONS_MIN_WIDTH = 220;
-// The window height, at 100% text size, that shows both the illustration and the first button.
-const ILLUSTRATION_MIN_WINDOW_HEIGHT = 540;
 
 interface StatusViewProps {
   title: string;
@@ -34,11 +31,9 @@ export function StatusView({
   children,
 }: StatusViewProps): ReactNode {
   const theme = useTheme();
-  const isTallWindow =
-    useSafeAreaFrame().height >= ILLUSTRATION_MIN_WINDOW_HEIGHT * theme.textScale;
   return (
     <View style={styles.container}>
-      {isTallWindow && illustration}
+      {illustration}
       {icon && (
         <View style={[styles.iconCircle, { backgroundColor: getTintColor(theme, color) }]}>
           <Icon name={icon} size="xxl" color={color} isFixedSize />

@@ -10,6 +10,9 @@ const FONT_SIZES = { district: 11, town: 11.5, city: 12.5, capital: 13.5, countr
 const DOT_CLEARANCE = 5;
 const PIN_CLEARANCE = 32;
 
+// The mini-map shows the world at zoom 0, where its edges would cut most labels.
+const COUNTRY_LABEL_MIN_ZOOM = 0.25;
+
 export function buildLabelPaint(
   { colors }: Theme,
   color: string,
@@ -63,6 +66,7 @@ function buildCountryLayer(theme: Theme, source: string): SymbolLayerSpecificati
     type: 'symbol',
     source,
     'source-layer': 'countries',
+    minzoom: COUNTRY_LABEL_MIN_ZOOM,
     layout: {
       'symbol-sort-key': ['get', 'rank'],
       'text-field': ['get', 'name'],

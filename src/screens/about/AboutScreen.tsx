@@ -39,7 +39,7 @@ export function AboutScreen(): ReactNode {
           <ListRow
             icon="document-text-outline"
             title="MIT licence"
-            subtitle="Free and open source: use it, change it, share it"
+            subtitle="Free and open source"
           />
           {sourceUrl !== null && (
             <LinkRow

@@ -52,7 +52,7 @@ export function MapButtons({ hasPins, camera, onAddPlace }: MapButtonsProps): Re
         label="Add a place"
         variant="floating"
         color="onAccent"
-        style={{ backgroundColor: colors.accent }}
+        style={{ backgroundColor: colors.accent, borderColor: colors.accent }}
         onPress={onAddPlace}
       />
     </>

@@ -26,7 +26,9 @@ export function MapForeground({ mapPlaces, camera, selection }: MapForegroundPro
   const navigation = useAppNavigation();
   const { selectedPlace } = selection;
   const hasPins = mapPlaces.places.length > 0;
-  const areButtonsHidden = useIsMapCompact() && (selectedPlace !== null || !hasPins);
+  const isCompact = useIsMapCompact();
+  const areButtonsHidden =
+    !mapPlaces.hasSavedPlaces || (isCompact && (selectedPlace !== null || !hasPins));
   // At the bottom, the keyboard would hide why a search shows no pins.
   const isStatusOnTop = mapPlaces.hasSavedPlaces && !hasPins;
 

@@ -15,7 +15,7 @@ export function NoMatches(): ReactNode {
       <StatusView
         icon={isStacked ? undefined : 'search'}
         title="No matches"
-        message="None of your places fit this search and these filters."
+        message={isStacked ? undefined : 'None of your places fit this search and these filters.'}
       >
         <Button label="Clear filters" variant="outlined" onPress={clearFilter} />
       </StatusView>

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Icon } from '../../components/Icon';
 import { CATEGORY_ICONS, type Category } from '../../constants/categories';
 import { PALETTES } from '../../constants/colors';
 import { BORDER_WIDTH, RADIUS, SHADOWS, SPACING } from '../../constants/layout';
 import { getTintColor } from '../../domain/theme';
-import { createStylesHook } from '../../hooks/useTheme';
+import { createStylesHook, useTheme } from '../../hooks/useTheme';
 
 const RING_SIZE = 216;
+// The window height, at 100% text size, that shows both the illustration and the first button.
+const MIN_WINDOW_HEIGHT = 540;
 
 const BADGES: { category: Category; left: number; top: number; size: number }[] = [
   { category: 'cafe', left: 10, top: 12, size: 40 },
@@ -19,6 +22,10 @@ const BADGES: { category: Category; left: number; top: number; size: number }[] 
 
 export function NoPlacesIllustration(): ReactNode {
   const styles = useStyles();
+  const { textScale } = useTheme();
+  const windowHeight = useSafeAreaFrame().height;
+  if (windowHeight < MIN_WINDOW_HEIGHT * textScale) return null;
+
   return (
     <View aria-hidden style={styles.ring}>
       <View style={styles.disc}>
