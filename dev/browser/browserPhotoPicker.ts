@@ -20,7 +20,7 @@ export function createBrowserPhotoPicker(): FakePhotoPicker {
 
   return {
     ...fakePicker,
-    async takePendingImage() {
+    async consumePendingImage() {
       const content = await keyValue.get<ArrayBuffer>(PENDING_IMAGE_KEY);
       await keyValue.del(PENDING_IMAGE_KEY);
       return content ? URL.createObjectURL(new Blob([content])) : null;

@@ -47,10 +47,10 @@ function generateNote(random: Random, phrases: string[], length: number): string
   return `${note.slice(0, length - 1)}.`;
 }
 
-/** The difference of two uniform values is densest at 0, so places cluster around `centre`. */
-function generateCoordinate(random: Random, centre: number): number {
+/** The difference of two uniform values is densest at 0, so places cluster around `center`. */
+function generateCoordinate(random: Random, center: number): number {
   const offset = (random.nextFloat() - random.nextFloat()) * CITY_RADIUS_DEGREES;
-  return roundToDecimals(centre + offset, COORDINATE_DECIMALS);
+  return roundToDecimals(center + offset, COORDINATE_DECIMALS);
 }
 
 function generatePlace(random: Random, index: number): Place {

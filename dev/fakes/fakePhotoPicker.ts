@@ -49,7 +49,7 @@ export function createFakePhotoPicker(selectImage: PhotoPicker['pickImage']): Fa
       return new Promise(() => undefined);
     },
 
-    async takePendingImage() {
+    async consumePendingImage() {
       const { pendingUri } = state.getState();
       state.setState({ pendingUri: null });
       return pendingUri;

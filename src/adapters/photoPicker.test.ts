@@ -34,20 +34,20 @@ test.each([true, false])('requestCameraPermission returns granted=%s', async (gr
   expect(await photoPicker.requestCameraPermission()).toBe(granted);
 });
 
-test('takePendingImage returns the URI of a pending result', async () => {
+test('consumePendingImage returns the URI of a pending result', async () => {
   ImagePicker.getPendingResultAsync.mockResolvedValue(PICKED_RESULT);
 
-  expect(await photoPicker.takePendingImage()).toBe(URI);
+  expect(await photoPicker.consumePendingImage()).toBe(URI);
 });
 
-test('takePendingImage returns null without a pending result', async () => {
+test('consumePendingImage returns null without a pending result', async () => {
   ImagePicker.getPendingResultAsync.mockResolvedValue(null);
 
-  expect(await photoPicker.takePendingImage()).toBeNull();
+  expect(await photoPicker.consumePendingImage()).toBeNull();
 });
 
-test('takePendingImage rejects for a pending error', async () => {
+test('consumePendingImage rejects for a pending error', async () => {
   ImagePicker.getPendingResultAsync.mockResolvedValue({ code: 'ERR_IO', message: 'ENOSPC' });
 
-  await expect(photoPicker.takePendingImage()).rejects.toThrow('ERR_IO: ENOSPC');
+  await expect(photoPicker.consumePendingImage()).rejects.toThrow('ERR_IO: ENOSPC');
 });

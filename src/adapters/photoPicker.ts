@@ -24,7 +24,7 @@ export const photoPicker: PhotoPicker = {
     return getImageUri(await launchPicker(PICKER_OPTIONS));
   },
 
-  async takePendingImage() {
+  async consumePendingImage() {
     const result = await getPendingResultAsync();
     if (!result) return null;
     if ('code' in result) throw new Error(`${result.code}: ${result.message}`);

@@ -71,7 +71,7 @@ function parseFeature(feature: unknown): SearchResult | null {
   };
 }
 
-/** Skips unusable and repeated features. Throws a `ZodError` if `body` is no feature collection. */
+/** Skips unusable and repeated features. Throws a `ZodError` unless `body` has `features`. */
 export function parsePhotonResponse(body: unknown): SearchResult[] {
   const results = responseSchema
     .parse(body)

@@ -10,8 +10,7 @@ const ANGLE_PATTERN = new RegExp(
 );
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const SEPARATOR_PATTERN = / ?[,;] ?| |(?<=[NS])(?=\d)/g;
-const LABELLED_PAIR_PATTERN =
-  /^LAT(?:ITUDE)?[ :=]+(.+?)[ ,;]+(?:LNG|LON|LONG|LONGITUDE)[ :=]+(.+)$/;
+const LABELED_PAIR_PATTERN = /^LAT(?:ITUDE)?[ :=]+(.+?)[ ,;]+(?:LNG|LON|LONG|LONGITUDE)[ :=]+(.+)$/;
 
 type Axis = keyof Coordinates;
 
@@ -74,7 +73,7 @@ function findCandidatePairs(text: string): Coordinates[] {
   if (text.length > MAX_TEXT_LENGTH) return [];
   const pairText = normalizeSymbols(text)
     .replace(/^[([] ?(.*?) ?[)\]]$/, '$1')
-    .replace(LABELLED_PAIR_PATTERN, '$1; $2');
+    .replace(LABELED_PAIR_PATTERN, '$1; $2');
   // "7 11" is a name.
   if (/^\d+ \d+$/.test(pairText)) return [];
 

@@ -3,7 +3,7 @@ import { featuresContaining } from '@rapideditor/country-coder';
 import { getCountry } from './country';
 import type { Coordinates } from './geo';
 
-/** By Wikidata id. country-coder follows control on the ground; these follow ISO 3166. */
+/** By Wikidata id. country-coder follows de facto borders; these follow ISO 3166. */
 const ISO_COUNTRY_OVERRIDES = new Map([
   ['Q7835', 'UA'], // Crimea
   ['Q23681', 'CY'], // Northern Cyprus

@@ -2,8 +2,8 @@ import type { Coordinates } from './geo';
 
 export type UnitSystem = 'metric' | 'imperial';
 
-export const METRES_PER_MILE = 1609.344;
-export const METRES_PER_FOOT = 0.3048;
+export const METERS_PER_MILE = 1609.344;
+export const METERS_PER_FOOT = 0.3048;
 
 export function formatInteger(value: number): string {
   return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
@@ -29,11 +29,11 @@ function formatLargeUnit(value: number): string {
 
 export function formatDistance(distanceM: number, unitSystem: UnitSystem): string {
   if (unitSystem === 'imperial') {
-    const feet = roundToTen(distanceM / METRES_PER_FOOT);
-    return feet < 1000 ? `${feet} ft` : `${formatLargeUnit(distanceM / METRES_PER_MILE)} mi`;
+    const feet = roundToTen(distanceM / METERS_PER_FOOT);
+    return feet < 1000 ? `${feet} ft` : `${formatLargeUnit(distanceM / METERS_PER_MILE)} mi`;
   }
-  const metres = roundToTen(distanceM);
-  return metres < 1000 ? `${metres} m` : `${formatLargeUnit(distanceM / 1000)} km`;
+  const meters = roundToTen(distanceM);
+  return meters < 1000 ? `${meters} m` : `${formatLargeUnit(distanceM / 1000)} km`;
 }
 
 export function formatCoordinates({ lat, lng }: Coordinates): string {

@@ -16,7 +16,7 @@ export interface BiometricCapabilities {
   methods: BiometricMethod[];
 }
 
-/** Stands in until the phone has answered, or when it fails to. It keeps the lock enforced. */
+/** The value before `getCapabilities` resolves and after it rejects. It keeps the lock enforced. */
 export const UNKNOWN_CAPABILITIES: BiometricCapabilities = {
   hasHardware: false,
   isEnrolled: false,

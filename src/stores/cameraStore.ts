@@ -13,7 +13,7 @@ interface CameraState {
 
 export type CameraStore = StoreApi<CameraState>;
 
-/** Each map has its own. */
+/** Each map creates its own store, so it is not a member of `Stores`. */
 export function createCameraStore(initialCamera: MapCamera): CameraStore {
   return createStore((set) => ({
     camera: initialCamera,

@@ -9,7 +9,7 @@ export interface PhotoPicker {
   /** Returns null when the user cancels. Never settles if Android destroys the activity. */
   pickImage(source: PhotoSource): Promise<string | null>;
   /** Returns, once, the result of an interrupted `pickImage` call, if the module kept it. */
-  takePendingImage(): Promise<string | null>;
+  consumePendingImage(): Promise<string | null>;
 }
 
 export interface JpegOptions {

@@ -4,7 +4,7 @@ import KDBush from 'kdbush';
 
 import { BASEMAP_MAX_ZOOM } from '../../src/constants/map';
 import type { Coordinates } from '../../src/domain/geo';
-import { getMetresPerPoint, getWorldSize, projectCoordinates } from '../../src/domain/map/mercator';
+import { getMetersPerPoint, getWorldSize, projectCoordinates } from '../../src/domain/map/mercator';
 import { normalizeSearchText } from '../../src/domain/search';
 import { readPackageJson } from './files';
 
@@ -35,7 +35,7 @@ function createNeighborSearch(cities: City[]): FindNeighbors {
   index.finish();
   return (center, radiusM) => {
     const { x, y } = projectCoordinates(center);
-    const radius = radiusM / getMetresPerPoint(center.lat, 0) / getWorldSize(0);
+    const radius = radiusM / getMetersPerPoint(center.lat, 0) / getWorldSize(0);
     return index.within(x, y, radius).flatMap((cityIndex) => cities[cityIndex] ?? []);
   };
 }
@@ -92,7 +92,7 @@ function assignMinZooms(cities: City[]): Map<City, number> {
 
   function isLabelVisible(city: City, zoom: number): boolean {
     if (getWeight(city) < (MIN_POPULATIONS[zoom] ?? 0)) return false;
-    const neighbors = findNeighbors(city, LABEL_SPACING_POINTS * getMetresPerPoint(city.lat, zoom));
+    const neighbors = findNeighbors(city, LABEL_SPACING_POINTS * getMetersPerPoint(city.lat, zoom));
     return neighbors.every((neighbor) => (minZooms.get(neighbor) ?? Infinity) > zoom);
   }
 

@@ -1,7 +1,7 @@
 import type { GeometryCollection, MultiPolygon, Polygon, Position } from 'geojson';
 
 import { BASEMAP_MAX_ZOOM } from '../../src/constants/map';
-import { getMetresPerPoint } from '../../src/domain/map/mercator';
+import { getMetersPerPoint } from '../../src/domain/map/mercator';
 import { isNearCity } from './cities';
 import { readPackageJson } from './files';
 import { cutCorners, getRingAreaKm2 } from './geometry';
@@ -18,7 +18,7 @@ const { geometries } = readPackageJson<GeometryCollection<MultiPolygon>>(
 
 function isLakeVisible(ring: Position[], zoom: number): boolean {
   if (ring.length < LAKE_MIN_VERTEX_COUNT) return false;
-  const minSizeKm = (LAKE_MIN_SIZE_POINTS * getMetresPerPoint(ring[0]?.[1] ?? 0, zoom)) / 1000;
+  const minSizeKm = (LAKE_MIN_SIZE_POINTS * getMetersPerPoint(ring[0]?.[1] ?? 0, zoom)) / 1000;
   return getRingAreaKm2(ring) >= Math.max(LAKE_MIN_AREA_KM2, minSizeKm ** 2);
 }
 

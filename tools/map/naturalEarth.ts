@@ -5,13 +5,13 @@ import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
 import { getCountry } from '../../src/domain/country';
-import { getMetresPerPoint, wrapLongitude } from '../../src/domain/map/mercator';
+import { getMetersPerPoint, wrapLongitude } from '../../src/domain/map/mercator';
 import { readPackageJson } from './files';
 import { cutCorners, getRingAreaKm2 } from './geometry';
 
 const RIVER_MAX_CUT_DEGREES = 0.2;
 const LABEL_PRECISION_DEGREES = 0.01;
-const LABELLED_COUNTRY_MIN_SIZE_POINTS = 21;
+const LABELED_COUNTRY_MIN_SIZE_POINTS = 21;
 const ALL_COUNTRY_LABELS_ZOOM = 5;
 
 const atlas = readPackageJson<Topology<{ countries: GeometryCollection<{ name: string }> }>>(
@@ -67,8 +67,8 @@ export function buildCountryLabels(zoom: number): FeatureCollection<Point> {
   for (const { name, ring, areaKm2 } of landmasses) {
     if (!name || labels.has(name)) continue;
     const [lng = 0, lat = 0] = polylabel([ring], LABEL_PRECISION_DEGREES);
-    const sizePoints = (Math.sqrt(areaKm2) * 1000) / getMetresPerPoint(0, zoom);
-    if (sizePoints < LABELLED_COUNTRY_MIN_SIZE_POINTS && zoom < ALL_COUNTRY_LABELS_ZOOM) continue;
+    const sizePoints = (Math.sqrt(areaKm2) * 1000) / getMetersPerPoint(0, zoom);
+    if (sizePoints < LABELED_COUNTRY_MIN_SIZE_POINTS && zoom < ALL_COUNTRY_LABELS_ZOOM) continue;
     labels.set(name, {
       type: 'Feature',
       properties: { name, rank: labels.size },

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { normalizeSearchText } from '../search';
 import { ImportError } from './importError';
 
-// The first wins a tie, so a comma stays in the names of a file with a single column.
+// The first wins a tie, so a single-column file is not split at the commas in its names.
 const DELIMITERS = ['\t', ';', ',', '|'];
 const TITLE_HEADING_PATTERN = /^(title|titel|titre|titulo)$/;
 const HEADER_SEARCH_LINE_COUNT = 50;

@@ -80,7 +80,7 @@ export function getFittingCamera(
       ? minWorldSize
       : clampNumber(fittingSize, minWorldSize, getWorldSize(maxZoom));
 
-  // Pins that only just fit keep the left margin and give up the right one.
+  // If the pins are wider than `innerWidth`, they extend into the right padding only.
   const pinsWidth = Math.max(innerWidth, xRange.size * worldSize);
   const { lat, lng } = unprojectPoint({
     x: xRange.middle + ((viewport.width - pinsWidth) / 2 - left) / worldSize,
@@ -129,7 +129,7 @@ export function areAtSameSpot(targets: Coordinates[]): boolean {
   return !first || targets.every((target) => getDistanceM(first, target) <= SAME_SPOT_DISTANCE_M);
 }
 
-/** The centre of a view of half the world says nothing about where the user is looking. */
+/** Below `MAP_ZOOM.country`, `center` does not indicate an area of interest. */
 export function getSearchBias({ center, zoom }: MapCamera): Coordinates | undefined {
   return zoom >= MAP_ZOOM.country ? center : undefined;
 }

@@ -5,7 +5,7 @@ import { hasCoordinates, type Coordinates } from '../geo';
 import type { Place } from '../place';
 import type { PlaceEntry } from '../placeIndex';
 import {
-  getMetresPerPoint,
+  getMetersPerPoint,
   getWorldSize,
   projectCoordinates,
   unprojectPoint,
@@ -78,7 +78,7 @@ export function buildCircleFeatures(
 ): FeatureCollection {
   if (!center || radiusM === undefined) return buildCollection([]);
   const { x, y } = projectCoordinates(center);
-  const radius = radiusM / getMetresPerPoint(center.lat, 0) / getWorldSize(0);
+  const radius = radiusM / getMetersPerPoint(center.lat, 0) / getWorldSize(0);
   const ring = Array.from({ length: CIRCLE_SEGMENT_COUNT + 1 }, (_, index) => {
     const angle = (2 * Math.PI * (index % CIRCLE_SEGMENT_COUNT)) / CIRCLE_SEGMENT_COUNT;
     return convertToLngLat(

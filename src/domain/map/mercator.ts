@@ -35,7 +35,7 @@ export function getWorldSize(zoom: number): number {
   return TILE_SIZE * 2 ** zoom;
 }
 
-export function getMetresPerPoint(lat: number, zoom: number): number {
+export function getMetersPerPoint(lat: number, zoom: number): number {
   const latRadians = getLatitudeRadians(lat);
   return (EQUATOR_LENGTH_M * Math.cos(latRadians)) / getWorldSize(zoom);
 }

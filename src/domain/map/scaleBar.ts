@@ -1,6 +1,6 @@
-import { formatInteger, METRES_PER_FOOT, METRES_PER_MILE, type UnitSystem } from '../format';
+import { formatInteger, METERS_PER_FOOT, METERS_PER_MILE, type UnitSystem } from '../format';
 import type { MapCamera } from './camera';
-import { getMetresPerPoint } from './mercator';
+import { getMetersPerPoint } from './mercator';
 
 const MAX_WIDTH = 88;
 const ROUND_MULTIPLIERS = [5, 2];
@@ -8,8 +8,8 @@ const ROUND_MULTIPLIERS = [5, 2];
 const UNITS = {
   metric: { small: { symbol: 'm', lengthM: 1 }, large: { symbol: 'km', lengthM: 1000 } },
   imperial: {
-    small: { symbol: 'ft', lengthM: METRES_PER_FOOT },
-    large: { symbol: 'mi', lengthM: METRES_PER_MILE },
+    small: { symbol: 'ft', lengthM: METERS_PER_FOOT },
+    large: { symbol: 'mi', lengthM: METERS_PER_MILE },
   },
 };
 
@@ -18,7 +18,7 @@ export function getScaleBar(
   { center, zoom }: MapCamera,
   unitSystem: UnitSystem,
 ): { label: string; width: number } {
-  const maxDistanceM = MAX_WIDTH * getMetresPerPoint(center.lat, zoom);
+  const maxDistanceM = MAX_WIDTH * getMetersPerPoint(center.lat, zoom);
   const { small, large } = UNITS[unitSystem];
   const unit = maxDistanceM >= large.lengthM ? large : small;
   const maxDistance = maxDistanceM / unit.lengthM;

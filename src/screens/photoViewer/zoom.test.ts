@@ -4,7 +4,7 @@ const viewport = { width: 400, height: 800 };
 const layout = { viewport, photo: { width: 1600, height: 1200 } };
 const CENTRE = { x: 200, y: 400 };
 
-test('scaling keeps the point under the fingers in place', () => {
+test('scaling keeps the focal point fixed', () => {
   expect(scaleZoom(INITIAL_ZOOM, 3, { x: 300, y: 450 }, viewport)).toEqual({
     scale: 3,
     x: -200,

@@ -40,7 +40,7 @@ export function clampZoom(zoom: Zoom, { viewport, photo }: ZoomLayout): Zoom {
   };
 }
 
-/** Scales by `factor`, keeping the part of the photo at `focus` (viewport coordinates) in place. */
+/** Scales by `factor`, keeping the part of the photo at `focus` (viewport coordinates) fixed. */
 export function scaleZoom(zoom: Zoom, factor: number, focus: Point, viewport: Size): Zoom {
   'worklet';
   const scale = Math.min(MAX_SCALE, zoom.scale * factor);

@@ -144,21 +144,18 @@ describe('temporary files', () => {
     expect(sharing.files.size).toBe(fileCount);
   });
 
-  test.each(RETENTION_CASES)(
-    'a leftover file %s its retention',
-    async (_, elapsedMs, fileCount) => {
-      const { exportService, sharing, clock } = createBackupContext();
-      await sharing.createFile('backup.zip', 'application/zip');
-      clock.advanceTime(elapsedMs - 1);
+  test.each(RETENTION_CASES)('a stale file %s its retention', async (_, elapsedMs, fileCount) => {
+    const { exportService, sharing, clock } = createBackupContext();
+    await sharing.createFile('backup.zip', 'application/zip');
+    clock.advanceTime(elapsedMs - 1);
 
-      await exportService.start();
-      clock.advanceTime(1);
+    await exportService.start();
+    clock.advanceTime(1);
 
-      expect(sharing.files.size).toBe(fileCount);
-    },
-  );
+    expect(sharing.files.size).toBe(fileCount);
+  });
 
-  test('a leftover copy of a picked file is deleted at start', async () => {
+  test('a stale copy of a picked file is deleted at start', async () => {
     const { exportService, documentPicker } = createBackupContext();
     documentPicker.state.setState({ nextFile: { name: 'backup.zip', bytes: Uint8Array.of(1) } });
     await documentPicker.pickDocument();

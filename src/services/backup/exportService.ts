@@ -19,7 +19,7 @@ import { createZipWriter, fitsInArchive } from '../../domain/zip/zipWriter';
 import type { PhotoFiles } from '../photoFiles';
 import { processSequentially, type TaskControl } from './progress';
 import {
-  deleteLeftoverFiles,
+  deleteStaleFiles,
   prepareFile,
   type PreparedFile,
   type TemporaryFileOptions,
@@ -64,7 +64,7 @@ export function createExportService(options: ExportServiceOptions): ExportServic
 
   return {
     // After a failure, the next start deletes the files.
-    start: () => deleteLeftoverFiles(options).catch(ignoreError),
+    start: () => deleteStaleFiles(options).catch(ignoreError),
 
     async exportPlaces(format) {
       const places = await database.read(selectAllPlaces);

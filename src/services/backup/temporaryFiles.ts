@@ -28,7 +28,7 @@ interface FileType {
   mimeType: string;
 }
 
-/** A failure is ignored because `deleteLeftoverFiles` repeats the deletion at the next start. */
+/** A failure is ignored because `deleteStaleFiles` repeats the deletion at the next start. */
 export function deleteTemporaryFile(file: Pick<TemporaryFile, 'delete'>): Promise<void> {
   return file.delete().catch(ignoreError);
 }
@@ -68,7 +68,7 @@ export async function prepareFile(
 }
 
 /** Deletes the files of an earlier process. A file that may have been shared keeps its retention. */
-export async function deleteLeftoverFiles(options: TemporaryFileOptions): Promise<void> {
+export async function deleteStaleFiles(options: TemporaryFileOptions): Promise<void> {
   const { documentPicker, sharing, clock } = options;
   await documentPicker.deleteCopies();
   for (const file of await sharing.listFiles()) {

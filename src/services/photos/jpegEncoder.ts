@@ -31,7 +31,7 @@ export function createJpegEncoder({
 }: JpegEncoderOptions): JpegEncoder {
   const mutex = new Mutex();
 
-  async function takeOutputBytes(uri: string): Promise<Uint8Array> {
+  async function consumeOutputFile(uri: string): Promise<Uint8Array> {
     try {
       const bytes = await fileStorage.readCacheFile(uri);
       if (!hasEndOfImageMarker(bytes)) throw new Error(`Truncated JPEG (ENOSPC): uri=${uri}`);
@@ -48,7 +48,7 @@ export function createJpegEncoder({
         const output = await imageManipulator
           .convertToJpeg(uri, { quality: JPEG_QUALITY, getTransform })
           .catch((error) => Promise.reject(convertImageError(error)));
-        const bytes = await takeOutputBytes(output.uri);
+        const bytes = await consumeOutputFile(output.uri);
         return { width: output.width, height: output.height, bytes };
       }),
 

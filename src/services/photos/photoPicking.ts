@@ -100,7 +100,7 @@ export function createPhotoPicking(options: PhotoPickingOptions): PhotoPicking {
       // Cleared first, so that an image that exhausts the memory cannot end every later start.
       await clearDraft();
       try {
-        const pickedUri = (await photoPicker.takePendingImage()) ?? (await findCapturedImage());
+        const pickedUri = (await photoPicker.consumePendingImage()) ?? (await findCapturedImage());
         if (pickedUri === null) return { draft };
         const photoId = await storeImage(pickedUri);
         return { draft: { ...draft, changes: { ...draft.changes, photoId } } };

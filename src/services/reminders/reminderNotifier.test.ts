@@ -80,12 +80,12 @@ describe('cooldown', () => {
   });
 
   test('each place has its own', async () => {
-    const neighbour = createReminderPlace();
+    const secondPlace = createReminderPlace();
     await enterRadius();
 
-    await context.saveRecords([neighbour]);
+    await context.saveRecords([secondPlace]);
 
-    expect(context.getNotifiedIds()).toEqual([PLACE.id, neighbour.id]);
+    expect(context.getNotifiedIds()).toEqual([PLACE.id, secondPlace.id]);
   });
 
   test('concurrent events notify once', async () => {

@@ -183,7 +183,7 @@ describe('a flight from Lisbon to Tokyo, with no signal at the boundary exit', (
     await context.setLocationState({ hasSignal: false, position: offsetNorth(LISBON, 200_000) });
   });
 
-  async function landInTokyo() {
+  async function restoreSignalInTokyo() {
     await context.setLocationState({ hasSignal: true, position: offsetNorth(TOKYO, -15_000) });
     await context.advanceTime(15 * MINUTE_MS);
   }
@@ -199,7 +199,7 @@ describe('a flight from Lisbon to Tokyo, with no signal at the boundary exit', (
     await context.advanceTime(10 * SECOND_MS);
     await context.advanceTime(15 * MINUTE_MS);
     await context.advanceTime(10 * SECOND_MS);
-    await landInTokyo();
+    await restoreSignalInTokyo();
 
     await context.moveUser(TOKYO);
 
@@ -214,7 +214,7 @@ describe('a flight from Lisbon to Tokyo, with no signal at the boundary exit', (
     await context.advanceTime(10 * SECOND_MS);
     context = createReminderContext(context.device);
 
-    await landInTokyo();
+    await restoreSignalInTokyo();
 
     expect(context.getRegionIds()).toContain(tokyoPlace.id);
   });
@@ -222,7 +222,7 @@ describe('a flight from Lisbon to Tokyo, with no signal at the boundary exit', (
   test('the retry task is unregistered once it succeeds', async () => {
     await context.advanceTime(10 * SECOND_MS);
 
-    await landInTokyo();
+    await restoreSignalInTokyo();
 
     expect(context.isRetryRegistered()).toBe(false);
   });

@@ -33,7 +33,7 @@ function getPhotoErrorCode(error: unknown): SyncErrorCode {
 }
 
 /** Continues after a failed item, and returns the first error. */
-async function transferAll<Item>(
+async function transferPhotos<Item>(
   context: SyncContext,
   phase: PhotoPhase,
   items: Item[],
@@ -54,7 +54,7 @@ async function transferAll<Item>(
       } catch (error) {
         const errorCode = getPhotoErrorCode(error);
         errorCodes.push(errorCode);
-        // Oversized photos fail on every sync and must not hold back the smaller ones.
+        // Oversized photos fail on every sync and must not block the smaller ones.
         if (errorCode !== 'uploadTooLarge') failureCount += 1;
       }
       completedCount += 1;
@@ -82,7 +82,7 @@ export async function uploadPhotos(
     else if (localPhotoIds.has(photo.id)) pendingIds.push(photo.id);
   }
 
-  const errorCode = await transferAll(context, 'uploadingPhotos', pendingIds, async (id) => {
+  const errorCode = await transferPhotos(context, 'uploadingPhotos', pendingIds, async (id) => {
     await client.uploadBytes(getPhotoPath(id), await photoFiles.readPhoto(id), 'image/jpeg');
     uploadedIds.push(id);
   });
@@ -101,7 +101,7 @@ export async function downloadPhotos(
     (photo) => !localPhotoIds.has(photo.id) && isIntactOnServer(photo, remotePhotos),
   );
 
-  return transferAll(context, 'downloadingPhotos', pendingPhotos, async (photo) => {
+  return transferPhotos(context, 'downloadingPhotos', pendingPhotos, async (photo) => {
     const bytes = await client.downloadBytes(getPhotoPath(photo.id), photo.bytes);
     if (bytes?.byteLength === photo.bytes) await photoFiles.writePhoto(photo.id, bytes);
   });
@@ -119,7 +119,7 @@ export async function deleteRemotePhotos(
   const pendingIds = removedPhotoIds.filter((id) => remotePhotos.has(getPhotoPath(id)));
   const deletedIds = removedPhotoIds.filter((id) => !remotePhotos.has(getPhotoPath(id)));
 
-  const errorCode = await transferAll(context, 'deletingPhotos', pendingIds, async (id) => {
+  const errorCode = await transferPhotos(context, 'deletingPhotos', pendingIds, async (id) => {
     await context.client.deleteFile(getPhotoPath(id));
     deletedIds.push(id);
   });

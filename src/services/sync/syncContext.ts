@@ -4,7 +4,7 @@ import type { SyncProgress } from '../../domain/sync/syncStatus';
 import type { Clock, GenerateId } from '../../types/system';
 import type { PhotoFiles } from '../photoFiles';
 
-/** What the steps of one sync work with. */
+/** The dependencies that the steps of one sync share. */
 export interface SyncContext {
   client: WebDavClient;
   syncRepository: SyncRepository;

@@ -55,7 +55,7 @@ export function createSyncRunner(options: SyncRunnerOptions): SyncRunner {
   }
 
   function canSyncAutomatically(url: string, { lastSyncError }: Settings): boolean {
-    // On another network, the same private address belongs to a stranger.
+    // On another network, the same private address can be an untrusted host.
     if (getTransportSecurity(url) !== 'secure') return false;
     // Servers block a client that repeats a wrong password.
     if (isCredentialError(findSyncErrorCode(lastSyncError))) return false;
@@ -83,7 +83,7 @@ export function createSyncRunner(options: SyncRunnerOptions): SyncRunner {
     return getErrorOutcome(errorCode);
   }
 
-  /** A request that fails after a cancellation or a lost connection is no error to report. */
+  /** A request that fails after a cancellation or a lost connection is not reported as an error. */
   async function isInterrupted(signal: AbortSignal): Promise<boolean> {
     return signal.aborted || !(await network.isConnected());
   }

@@ -31,7 +31,7 @@ export function createSyncScheduler(options: SyncSchedulerOptions): SyncSchedule
   let wasConnected = false;
   /** True after an edit and after a sync that did not complete. */
   let isSyncPending = false;
-  /** iOS also becomes active after a system prompt, which is no return to the foreground. */
+  /** iOS also becomes active after a system prompt, without having been in the background. */
   let isInForeground = false;
 
   function getFollowUpDelayMs(outcome: SyncOutcome): number | null {
