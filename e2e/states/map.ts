@@ -51,7 +51,7 @@ export const states: ScreenState[] = [
     getSubject: (page) => getButton(page, /^Miradouro da Graça/),
   },
   {
-    name: 'shared-spot',
+    name: 'colocated-places',
     appOptions: { seed: 'long-names' },
     async setUp(page) {
       await page.evaluate(async (coordinates) => {

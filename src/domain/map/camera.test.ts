@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { LISBON, offsetNorth } from '../../../test/support/factories';
 import { MAP_ZOOM } from '../../constants/map';
 import {
-  areAtSameSpot,
+  areColocated,
   getFitAllCamera,
   getFittingCamera,
   getSearchBias,
@@ -110,8 +110,8 @@ test('a target beneath the search field is not in view', () => {
 test.each([
   [5, true],
   [50, false],
-])('areAtSameSpot for targets %d m apart is %s', (distanceM, expected) => {
-  expect(areAtSameSpot([LISBON, offsetNorth(LISBON, distanceM)])).toBe(expected);
+])('areColocated for targets %d m apart is %s', (distanceM, expected) => {
+  expect(areColocated([LISBON, offsetNorth(LISBON, distanceM)])).toBe(expected);
 });
 
 test('a view of the world does not bias a search', () => {

@@ -24,7 +24,7 @@ export interface MapViewport {
 export const WORLD_CAMERA: MapCamera = { center: { lat: 25, lng: 10 }, zoom: 1 };
 
 // Pins this close still overlap at the highest zoom level.
-const SAME_SPOT_DISTANCE_M = 15;
+const COLOCATED_MAX_DISTANCE_M = 15;
 
 /**
  * Returns the largest group of points that is at most `maxWidth` wide, and the narrowest of those,
@@ -124,9 +124,11 @@ export function isInView(target: Coordinates, camera: MapCamera, viewport: MapVi
 }
 
 /** Returns whether no zoom level can separate the pins of `targets`. */
-export function areAtSameSpot(targets: Coordinates[]): boolean {
+export function areColocated(targets: Coordinates[]): boolean {
   const [first] = targets;
-  return !first || targets.every((target) => getDistanceM(first, target) <= SAME_SPOT_DISTANCE_M);
+  return (
+    !first || targets.every((target) => getDistanceM(first, target) <= COLOCATED_MAX_DISTANCE_M)
+  );
 }
 
 /** Below `MAP_ZOOM.country`, `center` does not indicate an area of interest. */

@@ -18,16 +18,16 @@ interface PlaceCalloutProps {
   selection: MapSelection;
 }
 
-/** The selected place, with a pager when other places share its spot. */
+/** The selected place, with a pager when other places share its position. */
 export function PlaceCallout({ place, selection }: PlaceCalloutProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { spotPlaces, selectPlace } = selection;
-  const index = spotPlaces.indexOf(place);
+  const { colocatedPlaces, selectPlace } = selection;
+  const index = colocatedPlaces.indexOf(place);
   useAnnouncement(place.name);
 
   function selectNeighbor(offset: number): void {
-    selectPlace(spotPlaces.at((index + offset) % spotPlaces.length) ?? null);
+    selectPlace(colocatedPlaces.at((index + offset) % colocatedPlaces.length) ?? null);
   }
 
   const pager = (
@@ -39,7 +39,7 @@ export function PlaceCallout({ place, selection }: PlaceCalloutProps): ReactNode
         onPress={() => selectNeighbor(-1)}
       />
       <AppText variant="label" color="textMuted" align="center">
-        {index + 1} of {spotPlaces.length} here
+        {index + 1} of {colocatedPlaces.length} here
       </AppText>
       <IconButton
         icon="arrow-forward"
@@ -51,7 +51,7 @@ export function PlaceCallout({ place, selection }: PlaceCalloutProps): ReactNode
   );
 
   return (
-    <MapCard footer={spotPlaces.length > 1 && pager}>
+    <MapCard footer={colocatedPlaces.length > 1 && pager}>
       <PlaceRow
         place={place}
         trailing={<Chevron />}

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { MAP_ZOOM } from '../../constants/map';
-import { areAtSameSpot } from '../../domain/map/camera';
+import { areColocated } from '../../domain/map/camera';
 import { getLocatedPlaces, type LocatedPlace } from '../../domain/map/features';
 import { findPressedPlaces, type FeaturePress } from '../../domain/map/pressedPlaces';
 import { filterEntries } from '../../domain/placeFilter';
@@ -12,8 +12,8 @@ import type { MapCameraControls } from './useMapCamera';
 
 export interface MapSelection {
   selectedPlace: LocatedPlace | null;
-  /** The places at the selected spot, including `selectedPlace`. */
-  spotPlaces: LocatedPlace[];
+  /** The places at the position of `selectedPlace`, itself included. */
+  colocatedPlaces: LocatedPlace[];
   selectPlace: (place: LocatedPlace | null) => void;
   handleFeaturePress: (press: FeaturePress) => Promise<void>;
 }
@@ -38,7 +38,7 @@ export function useMapSelection(
 
   async function handleFeaturePress(press: FeaturePress): Promise<void> {
     const pressedPlaces = await findPressedPlaces(press, places);
-    if (areAtSameSpot(pressedPlaces)) {
+    if (areColocated(pressedPlaces)) {
       selectPlace(pressedPlaces[0] ?? null);
     } else {
       selectPlace(null);
@@ -59,8 +59,8 @@ export function useMapSelection(
 
   return {
     selectedPlace,
-    spotPlaces: selectedPlace
-      ? places.filter((place) => areAtSameSpot([selectedPlace, place]))
+    colocatedPlaces: selectedPlace
+      ? places.filter((place) => areColocated([selectedPlace, place]))
       : [],
     selectPlace,
     handleFeaturePress,
