@@ -27,6 +27,11 @@ function getColumnCount(windowWidth: number, textScale: number): number {
   return clampNumber(Math.floor(gridWidth / optionWidth), 1, MAX_COLUMN_COUNT);
 }
 
+/** Rounds down to two decimals, so that the cells of a row never exceed 100% and wrap. */
+function getCellWidth(columnCount: number): `${number}%` {
+  return `${Math.floor(10_000 / columnCount) / 100}%`;
+}
+
 interface CategoryPickerProps {
   value: Category;
   onChange: (category: Category) => void;
@@ -46,10 +51,7 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactN
           backgroundColor: getTintColor(theme, category),
         };
         return (
-          <View
-            key={category}
-            style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}
-          >
+          <View key={category} style={[styles.cell, { width: getCellWidth(columnCount) }]}>
             <Touchable
               role="radio"
               aria-label={CATEGORY_LABELS[category]}

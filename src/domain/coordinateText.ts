@@ -2,6 +2,7 @@ import type { Coordinates } from './geo';
 
 // Longer than any pair in degree notation. It bounds the work on pasted prose.
 const MAX_TEXT_LENGTH = 100;
+const ZERO_TOLERANCE_DEGREES = 1e-6;
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 /** Groups: hemisphere prefix, sign, degrees, degree sign, minutes, seconds, hemisphere suffix. */
@@ -87,7 +88,8 @@ function findCandidatePairs(text: string): Coordinates[] {
 /** Returns null for NaN, an out-of-range value, or 0,0, which exports use for "unknown". */
 export function validateCoordinates(lat: number, lng: number): Coordinates | null {
   const isInRange = Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
-  const isPlaceholder = Math.abs(lat) < 1e-6 && Math.abs(lng) < 1e-6;
+  const isPlaceholder =
+    Math.abs(lat) < ZERO_TOLERANCE_DEGREES && Math.abs(lng) < ZERO_TOLERANCE_DEGREES;
   return isInRange && !isPlaceholder ? { lat, lng } : null;
 }
 

@@ -4,6 +4,7 @@ import { getBaseName, hasArchiveExtension } from './fileNames';
 import { checkDataSize, ImportError } from './importError';
 import { hasPlaceFileExtension } from './readTextFile';
 
+const ZIP_SIGNATURE = 'PK\x03\x04';
 const WORKBOOK_ENTRY_PATTERN = /^(xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/;
 
 export interface ArchiveFile {
@@ -12,8 +13,8 @@ export interface ArchiveFile {
 }
 
 export async function isArchive(fileName: string, source: ByteSource): Promise<boolean> {
-  const signature = String.fromCharCode(...(await source.readBytes(0, 4)));
-  return signature === 'PK\x03\x04' || hasArchiveExtension(fileName);
+  const signature = String.fromCharCode(...(await source.readBytes(0, ZIP_SIGNATURE.length)));
+  return signature === ZIP_SIGNATURE || hasArchiveExtension(fileName);
 }
 
 async function listEntries(archive: ByteSource): Promise<ZipEntry[]> {

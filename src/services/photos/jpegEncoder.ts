@@ -8,6 +8,7 @@ import { clearCacheDirectory, MANIPULATOR_CACHE_DIRECTORY } from './cacheDirecto
 import { convertImageError } from './photoErrors';
 
 const JPEG_QUALITY = 0.8;
+const END_OF_IMAGE_MARKER = [0xff, 0xd9];
 
 export interface JpegEncoder {
   /** Calls run one at a time, so that only one decoded image is in memory. */
@@ -22,7 +23,8 @@ interface JpegEncoderOptions {
 }
 
 function hasEndOfImageMarker(bytes: Uint8Array): boolean {
-  return bytes[bytes.length - 2] === 0xff && bytes[bytes.length - 1] === 0xd9;
+  const lastBytes = bytes.subarray(-END_OF_IMAGE_MARKER.length);
+  return END_OF_IMAGE_MARKER.every((byte, index) => lastBytes[index] === byte);
 }
 
 export function createJpegEncoder({
