@@ -9,7 +9,8 @@ const MIN_TIMEOUT_MS = 15 * SECOND_MS;
 const MIN_BYTES_PER_MS = 25;
 
 // The wordings of NSURLSession and of OkHttp. React Native exposes no error code.
-const CERTIFICATE_ERROR = /certificate|certpath|not verified|chain validation|secure connection/i;
+const CERTIFICATE_ERROR_PATTERN =
+  /certificate|certpath|not verified|chain validation|secure connection/i;
 
 const ERROR_CODES_BY_STATUS: Record<number, SyncErrorCode> = {
   401: 'authentication',
@@ -46,7 +47,7 @@ function classifyTransportError({ code, request }: AxiosError): SyncErrorCode {
   if (code === AxiosError.ETIMEDOUT) return 'timeout';
   // React Native puts the native message in responseText, which throws for a binary response.
   const message = request?.responseType === 'text' ? String(request.responseText) : '';
-  return CERTIFICATE_ERROR.test(message) ? 'certificate' : 'unreachable';
+  return CERTIFICATE_ERROR_PATTERN.test(message) ? 'certificate' : 'unreachable';
 }
 
 function isRedirected(requestUrl: string, responseUrl: string | undefined): boolean {

@@ -1,11 +1,11 @@
 // Control characters and unpaired surrogates do not survive SQLite's UTF-8 storage or XML. The
 // group matches a valid pair, because Babel's rewrite of the `u` flag mishandles lone surrogates.
-const UNSTORABLE_CHARACTERS =
+const UNSTORABLE_CHARACTER_PATTERN =
   /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0-\x08\x0B\x0C\x0E-\x1F\uD800-\uDFFF\uFFFE\uFFFF]/g;
 
 /** Trims `text`, converts its line endings to LF and removes characters that cannot be stored. */
 export function sanitizeText(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, '$1').replace(/\r\n?/g, '\n').trim();
+  return text.replace(UNSTORABLE_CHARACTER_PATTERN, '$1').replace(/\r\n?/g, '\n').trim();
 }
 
 /** Applies `sanitizeText` and collapses each run of spaces and line breaks into one space. */

@@ -3,12 +3,12 @@ export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
 const NAMED_ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
 
 // Some parsers convert a literal U+0085, U+2028 or U+2029 to a line feed.
-const ESCAPED_CHARACTERS = /[&<>\u0085\u2028\u2029]/g;
+const ESCAPED_CHARACTER_PATTERN = /[&<>\u0085\u2028\u2029]/g;
 
 /** Escapes element content for XML and HTML. */
 export function escapeMarkup(text: string): string {
   return text.replace(
-    ESCAPED_CHARACTERS,
+    ESCAPED_CHARACTER_PATTERN,
     (character) => NAMED_ENTITIES[character] ?? `&#${character.charCodeAt(0)};`,
   );
 }

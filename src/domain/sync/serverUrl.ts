@@ -3,9 +3,9 @@ import ipaddr from 'ipaddr.js';
 import { sanitizeLine } from '../text';
 import { PLACES_FILE_NAME } from './placesFile';
 
-const SCHEME = /^([a-z][a-z\d+.-]*):\/\//i;
+const SCHEME_PATTERN = /^([a-z][a-z\d+.-]*):\/\//i;
 // The URL class would take a path segment or a mistyped scheme for the host.
-const MISSING_HOST = /^(\/|https?[:/])/i;
+const MISSING_HOST_PATTERN = /^(\/|https?[:/])/i;
 
 /** File managers copy WebDAV addresses with the dav and webdav schemes. */
 const HTTP_SCHEMES = new Map([
@@ -20,10 +20,10 @@ const HTTP_SCHEMES = new Map([
 // Mesh VPNs assign addresses from the carrier-grade NAT range.
 const PRIVATE_IP_RANGES = ['private', 'uniqueLocal', 'linkLocal', 'carrierGradeNat'];
 // A single label, or a suffix that public DNS does not resolve.
-const PRIVATE_HOSTNAME = /^[^.]+$|\.(local|lan|internal|home\.arpa)$/;
+const PRIVATE_HOSTNAME_PATTERN = /^[^.]+$|\.(local|lan|internal|home\.arpa)$/;
 
 /** Matches the path of a Nextcloud web page from the end of its installation directory. */
-const NEXTCLOUD_PAGE = /\/(index\.php|apps\/(files|dashboard)|settings\/user)\/|\/login\/$/;
+const NEXTCLOUD_PAGE_PATTERN = /\/(index\.php|apps\/(files|dashboard)|settings\/user)\/|\/login\/$/;
 const NEXTCLOUD_DEFAULT_DIRECTORY = 'Someplace';
 
 type HostScope = 'loopback' | 'private' | 'public';
@@ -39,7 +39,7 @@ function getHostScope(hostname: string): HostScope {
     return PRIVATE_IP_RANGES.includes(range) ? 'private' : 'public';
   }
   if (hostname === 'localhost') return 'loopback';
-  return PRIVATE_HOSTNAME.test(hostname) ? 'private' : 'public';
+  return PRIVATE_HOSTNAME_PATTERN.test(hostname) ? 'private' : 'public';
 }
 
 export function getTransportSecurity(serverUrl: string): TransportSecurity {
@@ -51,9 +51,9 @@ export function getTransportSecurity(serverUrl: string): TransportSecurity {
 
 function parseTypedUrl(text: string): URL | null {
   const trimmedText = text.trim();
-  const scheme = HTTP_SCHEMES.get(SCHEME.exec(trimmedText)?.[1]?.toLowerCase() ?? 'https');
-  const address = trimmedText.replace(SCHEME, '');
-  if (!scheme || MISSING_HOST.test(address)) return null;
+  const scheme = HTTP_SCHEMES.get(SCHEME_PATTERN.exec(trimmedText)?.[1]?.toLowerCase() ?? 'https');
+  const address = trimmedText.replace(SCHEME_PATTERN, '');
+  if (!scheme || MISSING_HOST_PATTERN.test(address)) return null;
   try {
     return new URL(`${scheme}://${address}`);
   } catch {
@@ -95,7 +95,7 @@ export function suggestNextcloudUrl(text: string, username: string): string | nu
   const url = parseTypedUrl(text);
   if (!url) return null;
   const path = getDirectoryPath(url);
-  const pageIndex = path.search(NEXTCLOUD_PAGE);
+  const pageIndex = path.search(NEXTCLOUD_PAGE_PATTERN);
   if (pageIndex === -1 || path.includes('/remote.php/')) return null;
 
   // dav/files needs the user id, which an email login does not reveal. webdav needs none.
