@@ -22,7 +22,7 @@ export function usePhotoPicker(
   const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState<unknown>(null);
   // A ref, because the second tap of a double tap arrives before the next render.
-  const activePick = useRef<Promise<void> | null>(null);
+  const activePickRef = useRef<Promise<void> | null>(null);
 
   async function pickAndAttachPhoto(source: PhotoSource): Promise<void> {
     const photoId = await photoService.pickPhoto(source, getDraft());
@@ -34,12 +34,12 @@ export function usePhotoPicker(
     setIsBusy(true);
     await pickAndAttachPhoto(source).catch(setError);
     setIsBusy(false);
-    activePick.current = null;
+    activePickRef.current = null;
   }
 
   function pickPhoto(source: PhotoSource): Promise<void> {
-    activePick.current = activePick.current ?? runPick(source);
-    return activePick.current;
+    activePickRef.current = activePickRef.current ?? runPick(source);
+    return activePickRef.current;
   }
 
   return { isBusy, error, clearError: () => setError(null), pickPhoto };

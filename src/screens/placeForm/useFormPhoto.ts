@@ -18,8 +18,8 @@ export interface FormPhoto extends PhotoPickerState {
 export function useFormPhoto(form: PlaceFormApi, savedPlace: Place | null): FormPhoto {
   const { photoService } = useServices();
   const photoId = useWatch({ control: form.control, name: 'photoId' });
-  const usedPhotoIds = useRef([photoId]);
-  const lastPick = useRef(Promise.resolve());
+  const usedPhotoIdsRef = useRef([photoId]);
+  const lastPickRef = useRef(Promise.resolve());
 
   function getDraft(): PlaceDraft {
     const changes = getChangedFields(savedPlace ?? DEFAULT_PLACE_FIELDS, form.getValues());
@@ -27,15 +27,15 @@ export function useFormPhoto(form: PlaceFormApi, savedPlace: Place | null): Form
   }
 
   function setPhotoId(newPhotoId: string | null): void {
-    usedPhotoIds.current.push(newPhotoId);
+    usedPhotoIdsRef.current.push(newPhotoId);
     setFormValues(form, { photoId: newPhotoId });
   }
 
   const picker = usePhotoPicker(getDraft, setPhotoId);
 
   function pickPhoto(source: PhotoSource): Promise<void> {
-    lastPick.current = picker.pickPhoto(source);
-    return lastPick.current;
+    lastPickRef.current = picker.pickPhoto(source);
+    return lastPickRef.current;
   }
 
   function removePhoto(): void {
@@ -45,8 +45,8 @@ export function useFormPhoto(form: PlaceFormApi, savedPlace: Place | null): Form
 
   const discardUnsavedPhotos = useEffectEvent(async () => {
     // If Android destroyed the activity, the pick never settles and the draft keeps its photo.
-    await lastPick.current;
-    await photoService.discardPhotos(usedPhotoIds.current.filter((id) => id !== null));
+    await lastPickRef.current;
+    await photoService.discardPhotos(usedPhotoIdsRef.current.filter((id) => id !== null));
   });
 
   useEffect(() => () => void discardUnsavedPhotos(), []);
