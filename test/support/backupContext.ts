@@ -10,6 +10,16 @@ import { createRestoreService } from '../../src/services/backup/restoreService';
 import { createPhoto } from './factories';
 import { createTestContext } from './testContext';
 
+/** Reviews `source` and restores it with the default selection, which `request` overrides. */
+export async function restoreWithDefaults(restoreService, source, request = {}, control = {}) {
+  const { backup, plan } = await restoreService.reviewBackup(source);
+  return restoreService.restoreBackup(
+    backup,
+    { ...getDefaultSelection(plan), ...request },
+    control,
+  );
+}
+
 /** The export and restore services of one device. */
 export function createBackupContext(overrides = {}) {
   const core = createTestContext(overrides);
@@ -30,11 +40,8 @@ export function createBackupContext(overrides = {}) {
     readPreparedFile,
     createArchive: async () => readPreparedFile((await exportService.createBackup()).file),
 
-    async restoreArchive(archive, request = {}, control = {}) {
-      const { backup, plan } = await restoreService.reviewBackup(createByteSource(archive));
-      const selection = getDefaultSelection(plan);
-      return restoreService.restoreBackup(backup, { ...selection, ...request }, control);
-    },
+    restoreArchive: (archive, request = {}, control = {}) =>
+      restoreWithDefaults(restoreService, createByteSource(archive), request, control),
 
     /** Also stores a row and a file of random bytes for each `photoId`. */
     async savePlacesWithPhotos(places) {

@@ -1,17 +1,15 @@
 import { buildBackupArchive } from '../../../test/support/backupArchives';
+import { restoreWithDefaults } from '../../../test/support/backupContext';
 import { createPhoto, createPlace } from '../../../test/support/factories';
 import { createSyncFixture } from '../../../test/support/webdav/syncFixture';
-import { getDefaultSelection } from '../../domain/backup/restorePlan';
 import { createByteSource } from '../../domain/byteSource';
 import { createRestoreService } from './restoreService';
 
 const place = createPlace({ photoId: createPhoto().id });
 
 async function restoreBackup(device) {
-  const restoreService = createRestoreService(device);
   const source = createByteSource(buildBackupArchive([place]));
-  const { backup, plan } = await restoreService.reviewBackup(source);
-  await restoreService.restoreBackup(backup, getDefaultSelection(plan));
+  await restoreWithDefaults(createRestoreService(device), source);
 }
 
 async function syncInOrder(devices) {

@@ -1,4 +1,5 @@
 import { createJpeg, readImageMetadata } from '../../../test/support/images';
+import { interceptMethods } from '../../../test/support/interceptMethods';
 import { createPhotoContext } from '../../../test/support/photoContext';
 import { describeError } from '../../domain/errors';
 import { getPhotoPath, getThumbnailPath } from '../../domain/photo';
@@ -11,12 +12,7 @@ const NEW_WIDTH = 200;
 function interceptStorageSteps({ sqlite, fileStorage }, beforeStep) {
   const originalStorage = { ...fileStorage };
   sqlite.beforeStatement = beforeStep;
-  for (const name of FILE_OPERATIONS) {
-    fileStorage[name] = async (...parameters) => {
-      await beforeStep();
-      return originalStorage[name](...parameters);
-    };
-  }
+  interceptMethods(fileStorage, FILE_OPERATIONS, beforeStep);
   return () => {
     sqlite.beforeStatement = () => undefined;
     Object.assign(fileStorage, originalStorage);

@@ -1,7 +1,5 @@
-import {
-  createSyncFixture,
-  getRemotePhotoPath,
-} from '../../../test/support/webdav/syncFixture';
+import { interceptMethods } from '../../../test/support/interceptMethods';
+import { createSyncFixture, getRemotePhotoPath } from '../../../test/support/webdav/syncFixture';
 
 const EXPECTED_NAMES = ['Added on phone', 'Added on tablet', 'Edited on phone'];
 
@@ -57,11 +55,9 @@ function failStatements({ phone }, shouldFail) {
 }
 
 function failFileOperations({ phone }, shouldFail) {
-  for (const methodName of ['listFiles', 'readFile', 'writeFile']) {
-    const method = phone.fileStorage[methodName];
-    phone.fileStorage[methodName] = (...parameters) =>
-      shouldFail() ? Promise.reject(new Error('EIO')) : method(...parameters);
-  }
+  interceptMethods(phone.fileStorage, ['listFiles', 'readFile', 'writeFile'], () => {
+    if (shouldFail()) throw new Error('EIO');
+  });
 }
 
 function loseResponse(server, request) {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildBackupArchive } from '../../../test/support/backupArchives';
-import { createBackupContext } from '../../../test/support/backupContext';
+import { createBackupContext, restoreWithDefaults } from '../../../test/support/backupContext';
 import { createPlace, createTombstone } from '../../../test/support/factories';
-import { getDefaultSelection } from '../../domain/backup/restorePlan';
+import { interceptMethods } from '../../../test/support/interceptMethods';
 import { createByteSource } from '../../domain/byteSource';
 import { getPhotoPath } from '../../domain/photo';
 
@@ -20,17 +20,6 @@ const RESTORED_ARCHIVE = buildBackupArchive([
   deletedPlace,
   newPlace,
 ]);
-
-function interceptMethods(target, methodNames, beforeCall) {
-  for (const methodName of methodNames) {
-    const method = target[methodName];
-    target[methodName] = async (...parameters) => {
-      beforeCall();
-      return method(...parameters);
-    };
-  }
-  return target;
-}
 
 /** Runs `operation` on a new device whose database or file call at `failingStepIndex` fails. */
 async function runWithFault(operation, failingStepIndex) {
@@ -65,11 +54,6 @@ async function runWithEachFault(operation) {
   return { baseline, runs };
 }
 
-async function restoreBackup({ restoreService }, source) {
-  const { backup, plan } = await restoreService.reviewBackup(source);
-  await restoreService.restoreBackup(backup, getDefaultSelection(plan));
-}
-
 test('a backup that fails at any step rejects and leaves nothing behind', async () => {
   const { runs } = await runWithEachFault(({ exportService }) => exportService.createBackup());
 
@@ -81,7 +65,9 @@ test('a backup that fails at any step rejects and leaves nothing behind', async 
 });
 
 test('a restore that fails at any step either rejects unchanged or is complete', async () => {
-  const { baseline, runs } = await runWithEachFault(restoreBackup);
+  const { baseline, runs } = await runWithEachFault(({ restoreService }, source) =>
+    restoreWithDefaults(restoreService, source),
+  );
 
   expect(runs.filter((run) => run.status === 'rejected').length).toBeGreaterThan(20);
   for (const { status, dataBefore, dataAfter } of runs) {
