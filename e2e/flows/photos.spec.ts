@@ -8,18 +8,18 @@ import {
   readImageMetadata,
   readPixelColor,
 } from '../../test/support/images';
+import { openManualTab, searchForPlace } from '../support/formActions';
 import { openApp } from '../support/openApp';
 import { pickImage, setPickerState } from '../support/photoActions';
 import { expect, test } from '../support/test';
-import { enterText, getButton, pressButton, selectTab } from '../support/userActions';
+import { enterText, getButton, pressButton } from '../support/userActions';
 
 // The little-endian id of the EXIF tag that points to the GPS data.
 const GPS_INFO_TAG = Buffer.from([0x25, 0x88]);
 
 async function openForm(page: Page) {
   await openApp(page);
-  await pressButton(page, 'Add a place');
-  await selectTab(page, 'Manual');
+  await openManualTab(page);
   await enterText(page, 'Name', 'Night Owl');
 }
 
@@ -87,9 +87,7 @@ test('the row shows the 256 px thumbnail after a reload', async ({ page }) => {
 
 test('a photo can be added to a search result', async ({ page }) => {
   await openApp(page);
-  await pressButton(page, 'Add a place');
-  await enterText(page, 'Search for a place', 'azulejo');
-  await page.keyboard.press('Enter');
+  await searchForPlace(page, 'azulejo');
   await pressButton(page, /^Museu Nacional do Azulejo/);
 
   await pickImage(page, await createJpeg(400, 300));

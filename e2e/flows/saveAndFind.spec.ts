@@ -1,19 +1,17 @@
+import { openManualTab, searchForPlace } from '../support/formActions';
 import { openApp } from '../support/openApp';
 import { expect, test } from '../support/test';
-import { enterText, getButton, pressButton, selectTab } from '../support/userActions';
+import { enterText, getButton, pressButton } from '../support/userActions';
 
 async function addPlaceBySearch(page) {
-  await pressButton(page, 'Add a place');
-  await enterText(page, 'Search for a place', 'fado');
-  await page.keyboard.press('Enter');
+  await searchForPlace(page, 'fado');
   await pressButton(page, /^Museu do Fado,/);
   await pressButton(page, 'Save');
   await pressButton(page, 'Back');
 }
 
 async function addPlaceManually(page) {
-  await pressButton(page, 'Add a place');
-  await selectTab(page, 'Manual');
+  await openManualTab(page);
   await enterText(page, 'Name', 'Harbor Noodle Bar');
   await page.getByRole('radio', { name: 'Restaurant' }).click();
   await pressButton(page, 'Country: not set');

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { openManualTab } from '../support/formActions';
 import { openApp } from '../support/openApp';
 import { connectToServer, HTTP_ERROR_PATTERN, startServerForPage } from '../support/syncActions';
 import { expect, test as baseTest } from '../support/test';
-import { enterText, getButton, pressButton, selectTab } from '../support/userActions';
+import { enterText, getButton, pressButton } from '../support/userActions';
 
 const test = baseTest.extend<{ secondPage: Page }>({
   // A browser context has its own storage, like a second device.
@@ -50,8 +51,7 @@ test('a new place reaches the second profile without Sync now', async ({ page, s
   }
 
   await page.reload();
-  await pressButton(page, 'Add a place');
-  await selectTab(page, 'Manual');
+  await openManualTab(page);
   await enterText(page, 'Name', 'Night Owl');
   await pressButton(page, 'Save');
   await expect.poll(() => server.files.size, { timeout: 30_000 }).toBe(1);

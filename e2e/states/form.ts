@@ -1,26 +1,13 @@
-import type { Page } from '@playwright/test';
-
+import { editPlace, openManualTab, searchForPlace } from '../support/formActions';
 import type { ScreenState } from '../support/screenStates';
 import {
+  disconnectNetwork,
   enterText,
   getAlert,
   getButton,
   getHeading,
-  openPlace,
   pressButton,
-  selectTab,
 } from '../support/userActions';
-
-async function searchForPlace(page: Page, query: string) {
-  await pressButton(page, 'Add a place');
-  await enterText(page, 'Search for a place', query);
-  await page.keyboard.press('Enter');
-}
-
-async function openManualTab(page: Page) {
-  await pressButton(page, 'Add a place');
-  await selectTab(page, 'Manual');
-}
 
 export const states: ScreenState[] = [
   {
@@ -62,9 +49,7 @@ export const states: ScreenState[] = [
   {
     name: 'offline',
     async setUp(page) {
-      await page.evaluate(() =>
-        window.someplace.fakes.network.state.setState({ isConnected: false }),
-      );
+      await disconnectNetwork(page);
       await pressButton(page, 'Add a place');
     },
     getSubject: (page) => getAlert(page, 'Search needs a connection'),
@@ -81,10 +66,7 @@ export const states: ScreenState[] = [
   {
     name: 'edit-long-name',
     appOptions: { seed: 'long-names' },
-    async setUp(page) {
-      await openPlace(page, 'Old Whaling Station');
-      await pressButton(page, 'Edit');
-    },
+    setUp: (page) => editPlace(page, 'Old Whaling Station'),
     getSubject: (page) => getHeading(page, 'Edit place'),
   },
   {

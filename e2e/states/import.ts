@@ -2,15 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { buildZip, readImportFixture } from '../../test/support/importFiles';
 import { chooseFile } from '../support/fileActions';
+import { openManualTab } from '../support/formActions';
 import type { ScreenState } from '../support/screenStates';
-import {
-  enterText,
-  getAlert,
-  getButton,
-  getHeading,
-  pressButton,
-  selectTab,
-} from '../support/userActions';
+import { enterText, getAlert, getButton, getHeading, pressButton } from '../support/userActions';
 
 const FIXTURE_NAMES = ['takeout-new.json', 'takeout-list.csv', 'bookmarks.kml', 'spreadsheet.csv'];
 const IMPORT_BUTTON = /^Import \d+ places$/;
@@ -100,8 +94,7 @@ export const states: ScreenState[] = [
   {
     name: 'pasted-short-link',
     async setUp(page) {
-      await pressButton(page, 'Add a place');
-      await selectTab(page, 'Manual');
+      await openManualTab(page);
       await enterText(page, 'Coordinates', 'https://maps.app.goo.gl/ExampleToken12345');
     },
     getSubject: (page) => getAlert(page, 'Link kept in the note'),

@@ -1,17 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { createJpeg } from '../../test/support/images';
+import { editPlace } from '../support/formActions';
 import { openPicker, pickImage, setPickerState } from '../support/photoActions';
 import type { ScreenState } from '../support/screenStates';
 import { getAlert, getButton, getHeading, openPlace, pressButton } from '../support/userActions';
 
 const PLACE_WITH_PHOTO = 'Miradouro da Graça';
 const PLACE_WITHOUT_PHOTO = 'Museo del Prado';
-
-async function editPlace(page: Page, name: string) {
-  await openPlace(page, name);
-  await pressButton(page, 'Edit');
-}
 
 async function openAddPhotoSheet(page: Page) {
   await openPlace(page, PLACE_WITHOUT_PHOTO);

@@ -1,5 +1,6 @@
 import { MAX_REGION_COUNT } from '../../src/domain/geofence';
 import { createPlace, LISBON } from '../../test/support/factories';
+import { editPlace } from '../support/formActions';
 import { enableReminders, openReminderSetup } from '../support/reminderActions';
 import type { ScreenState } from '../support/screenStates';
 import {
@@ -72,10 +73,7 @@ export const states: ScreenState[] = [
   {
     name: 'form',
     appOptions: { seed: 'sample' },
-    async setUp(page) {
-      await openPlace(page, 'Taberna do Rio');
-      await pressButton(page, 'Edit');
-    },
+    setUp: (page) => editPlace(page, 'Taberna do Rio'),
     getSubject: (page) => page.getByRole('slider', { name: 'Reminder radius' }),
   },
   {

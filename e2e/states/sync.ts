@@ -8,7 +8,14 @@ import {
   openSyncScreen,
   startServerForPage,
 } from '../support/syncActions';
-import { enterText, getAlert, getButton, getHeading, pressButton } from '../support/userActions';
+import {
+  disconnectNetwork,
+  enterText,
+  getAlert,
+  getButton,
+  getHeading,
+  pressButton,
+} from '../support/userActions';
 
 async function connectToNewServer(page: Page) {
   await connectToServer(page, (await startServerForPage(page)).url);
@@ -81,9 +88,7 @@ const syncStates: ScreenState[] = [
     name: 'offline',
     async setUp(page) {
       await connectToNewServer(page);
-      await page.evaluate(() =>
-        window.someplace.fakes.network.state.setState({ isConnected: false }),
-      );
+      await disconnectNetwork(page);
     },
     getSubject: (page) => getAlert(page, 'You’re offline'),
   },

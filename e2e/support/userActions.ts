@@ -37,3 +37,7 @@ export async function openPlace(page: Page, namePrefix: string): Promise<void> {
     navigationRef.navigate('PlaceDetail', { placeId: entry.place.id });
   }, namePrefix);
 }
+
+export async function disconnectNetwork(page: Page): Promise<void> {
+  await page.evaluate(() => window.someplace.fakes.network.state.setState({ isConnected: false }));
+}
