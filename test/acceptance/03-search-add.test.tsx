@@ -2,13 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { getPinLabels } from '../support/map';
 import { renderApp } from '../support/renderApp';
-import { enterText, pressButton, selectTab } from '../support/userActions';
+import { pressButton, selectTab, submitSearch } from '../support/userActions';
 
 beforeEach(async () => {
   await renderApp();
   await pressButton('Add a place');
-  await enterText('Search for a place', 'museum');
-  await pressButton('Search');
+  await submitSearch('museum');
   await pressButton(/^City Museum,/);
   await pressButton('Save');
 });

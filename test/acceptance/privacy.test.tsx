@@ -25,6 +25,7 @@ import {
   pressButton,
   pressControl,
   selectTab,
+  submitSearch,
 } from '../support/userActions';
 import { startTestServer } from '../support/webdav/syncFixture';
 import { sentRequests } from '../support/xmlHttpRequest';
@@ -69,8 +70,7 @@ function getRequestedOrigins() {
 async function addPlaceBySearch() {
   await selectTab('Places');
   await pressButton('Add a place');
-  await enterText('Search for a place', 'museum');
-  await pressButton('Search');
+  await submitSearch('museum');
   await screen.findByText('City Museum', {}, { timeout: HTTP_TIMEOUT_MS });
   await pressButton(/^City Museum,/);
   await pressButton('Save');

@@ -13,7 +13,7 @@ import { createPhotoDependencies } from './photoDependencies';
 import { createTestSqlite } from './testSqlite';
 import { waitForTabTransition } from './userActions';
 
-/** A phone's worth of fakes. It outlives the app, so rendering on it again is a restart. */
+/** The fakes of one device. They outlive the app, so rendering on them again is a restart. */
 export function createTestDevice(overrides = {}) {
   const fakes = createFakes();
   const sqlite = createTestSqlite();

@@ -42,6 +42,11 @@ export async function enterText(label, text) {
   await flushPromises();
 }
 
+export async function submitSearch(query) {
+  await enterText('Search for a place', query);
+  await pressButton('Search');
+}
+
 export function navigateTo(routeName, params?) {
   return performAction(() => navigationRef.navigate(routeName, params));
 }

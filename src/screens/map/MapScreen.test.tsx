@@ -11,6 +11,7 @@ import {
   pressControl,
   queryPlaceRow,
   selectTab,
+  submitSearch,
 } from '../../../test/support/userActions';
 import { getDistanceM } from '../../domain/geo';
 
@@ -187,8 +188,7 @@ describe('adding a place', () => {
     await selectTab(tabName);
 
     await pressButton('Add a place');
-    await enterText('Search for a place', 'museum');
-    await pressButton('Search');
+    await submitSearch('museum');
 
     expect(searchPlaces).toHaveBeenCalledWith(expect.objectContaining({ bias: TOKYO }));
   });

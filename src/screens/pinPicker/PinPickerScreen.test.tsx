@@ -4,10 +4,10 @@ import { createPlace, LISBON, offsetNorth } from '../../../test/support/factorie
 import { fireMapEvent, getMapCamera, getPinLabels } from '../../../test/support/map';
 import { renderApp } from '../../../test/support/renderApp';
 import {
-  enterText,
   navigateTo,
   performAction,
   pressButton,
+  submitSearch,
 } from '../../../test/support/userActions';
 
 const PORTO = { lat: 41.15, lng: -8.61 };
@@ -16,11 +16,6 @@ const bar = createPlace({ name: 'Night Owl', category: 'bar', ...offsetNorth(LIS
 
 function expectCoordinates(text) {
   expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue(text);
-}
-
-async function submitSearch(query) {
-  await enterText('Search for a place', query);
-  await pressButton('Search');
 }
 
 describe('for a new place', () => {

@@ -3,7 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { GEOCODER_RECORDS } from '../../../dev/data/geocoderRecords';
 import { createPlace } from '../../../test/support/factories';
 import { renderApp } from '../../../test/support/renderApp';
-import { enterText, performAction, pressButton } from '../../../test/support/userActions';
+import {
+  enterText,
+  performAction,
+  pressButton,
+  submitSearch,
+} from '../../../test/support/userActions';
 
 const OFFLINE_MESSAGE = 'Search needs a connection — add manually';
 
@@ -14,11 +19,6 @@ beforeEach(async () => {
   ({ device } = await renderApp({ places: [createPlace({ externalId: 'fake-1' })] }));
   searchPlaces = jest.spyOn(device.geocoder, 'searchPlaces');
 });
-
-async function submitQuery(query) {
-  await enterText('Search for a place', query);
-  await pressButton('Search');
-}
 
 test('offline, the form opens on Manual with the explanation', async () => {
   await performAction(() => device.network.state.setState({ isConnected: false }));
@@ -39,8 +39,8 @@ describe('online', () => {
   });
 
   test('a repeated query is not answered from a cache', async () => {
-    await submitQuery('city museum');
-    await submitQuery('city museum');
+    await submitSearch('city museum');
+    await submitSearch('city museum');
 
     expect(searchPlaces).toHaveBeenCalledTimes(2);
   });
@@ -48,8 +48,8 @@ describe('online', () => {
   test('a response to an earlier query is dropped', async () => {
     let resolveEarlierSearch;
     searchPlaces.mockReturnValueOnce(new Promise((resolve) => (resolveEarlierSearch = resolve)));
-    await submitQuery('earlier');
-    await submitQuery('city museum');
+    await submitSearch('earlier');
+    await submitSearch('city museum');
 
     await performAction(() => resolveEarlierSearch([{ ...GEOCODER_RECORDS[0], name: 'Stale' }]));
 
@@ -57,7 +57,7 @@ describe('online', () => {
   });
 
   test('a result that is already saved is marked', async () => {
-    await submitQuery('city museum');
+    await submitSearch('city museum');
 
     expect(
       await screen.findByRole('button', { name: /^City Museum.*already saved$/ }),
@@ -67,7 +67,7 @@ describe('online', () => {
   test('a failed search explains the switch to Manual', async () => {
     device.geocoder.state.setState({ outcome: 'failure' });
 
-    await submitQuery('Night Owl');
+    await submitSearch('Night Owl');
 
     expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
   });
@@ -75,13 +75,13 @@ describe('online', () => {
   test('a failed search carries the query over as the name', async () => {
     device.geocoder.state.setState({ outcome: 'failure' });
 
-    await submitQuery('Night Owl');
+    await submitSearch('Night Owl');
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Night Owl');
   });
 
   test('a query without results can be added by hand', async () => {
-    await submitQuery('Night Owl');
+    await submitSearch('Night Owl');
 
     await pressButton('Add it by hand');
 

@@ -9,6 +9,7 @@ import {
   pressButton,
   queryPlaceRow,
   selectTab,
+  submitSearch,
 } from '../../../test/support/userActions';
 import { navigationRef } from '../../navigation/navigationRef';
 
@@ -55,8 +56,7 @@ describe('in a new place', () => {
   });
 
   test('invalid coordinates are reported instead of searched for', async () => {
-    await enterText(SEARCH_FIELD, '139.7454, 35.6586');
-    await pressButton('Search');
+    await submitSearch('139.7454, 35.6586');
 
     expect(screen.getByRole('alert', { name: 'These coordinates aren’t valid' })).toBeOnTheScreen();
     expect(searchPlaces).not.toHaveBeenCalled();
@@ -71,8 +71,7 @@ describe('in a new place', () => {
   });
 
   test('a viewport biases the search for the link’s name', async () => {
-    await enterText(SEARCH_FIELD, 'https://www.google.com/maps/place/Zoo/@52.5,13.25,11z');
-    await pressButton('Search');
+    await submitSearch('https://www.google.com/maps/place/Zoo/@52.5,13.25,11z');
 
     expect(searchPlaces).toHaveBeenCalledWith(
       expect.objectContaining({ query: 'Zoo', bias: { lat: 52.5, lng: 13.25 } }),
@@ -89,8 +88,7 @@ describe('in a new place', () => {
   });
 
   test('a pasted link replaces a chosen result completely', async () => {
-    await enterText(SEARCH_FIELD, 'City Museum');
-    await pressButton('Search');
+    await submitSearch('City Museum');
     await pressButton(/^City Museum,/);
     await pressButton('Choose another result');
 
