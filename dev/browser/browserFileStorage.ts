@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FileStorage } from '../../src/types/fileStorage';
 
-export interface BrowserFileStorage extends FileStorage {
+interface BrowserFileStorage extends FileStorage {
   /** The dev panel simulates a full disk through this store. */
   state: StoreApi<{ isFull: boolean }>;
   deleteAllFiles(): Promise<void>;

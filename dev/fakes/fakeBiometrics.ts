@@ -18,7 +18,7 @@ const CAPABILITIES_BY_ENROLLMENT = {
   noPasscode: { hasHardware: true, isEnrolled: false, hasPasscode: false },
 } satisfies Record<string, Partial<BiometricCapabilities>>;
 
-export type Enrollment = keyof typeof CAPABILITIES_BY_ENROLLMENT;
+type Enrollment = keyof typeof CAPABILITIES_BY_ENROLLMENT;
 
 export interface FakeBiometricsState {
   enrollment: Enrollment;

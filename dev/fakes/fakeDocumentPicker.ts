@@ -7,7 +7,7 @@ export interface FakeFile {
   bytes: Uint8Array;
 }
 
-export interface FakeDocumentPicker extends DocumentPicker {
+interface FakeDocumentPicker extends DocumentPicker {
   /** `nextFile` is what the user chooses; null cancels the picker. */
   state: StoreApi<{ nextFile: FakeFile | null }>;
   /** The temporary copies that have not been deleted. */

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SecretStorage } from '../../src/types/secretStorage';
 
-export interface FakeSecretStorage extends SecretStorage {
+interface FakeSecretStorage extends SecretStorage {
   secrets: Map<string, string>;
   state: StoreApi<{ isDeviceLocked: boolean }>;
 }

@@ -29,7 +29,7 @@ function getFlagEmoji(code: string): string {
 }
 
 /** Sorted A–Z. */
-export const COUNTRIES: Country[] = Object.entries(countryNames)
+const COUNTRIES: Country[] = Object.entries(countryNames)
   .map(([code, name]) => ({
     code,
     name,

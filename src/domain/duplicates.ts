@@ -6,7 +6,7 @@ import { sanitizeLine } from './text';
 
 const MAX_LATITUDE_DIFFERENCE = DUPLICATE_DISTANCE_M / METERS_PER_LATITUDE_DEGREE;
 
-export type PlaceIdentity = Pick<PlaceFields, 'name' | 'lat' | 'lng' | 'externalId'>;
+type PlaceIdentity = Pick<PlaceFields, 'name' | 'lat' | 'lng' | 'externalId'>;
 
 /** Returns the key under which two names count as the same. */
 export function getNameKey(name: string): string {

@@ -27,7 +27,7 @@ export const UNKNOWN_CAPABILITIES: BiometricCapabilities = {
 export type AuthenticationResult = 'success' | 'failed' | 'cancelled' | 'lockout' | 'unavailable';
 
 /** The strongest credential with which the phone can open the lock. */
-export type LockCredential = 'biometrics' | 'passcode' | 'none';
+type LockCredential = 'biometrics' | 'passcode' | 'none';
 
 export function getLockCredential(capabilities: BiometricCapabilities): LockCredential {
   if (!capabilities.hasPasscode) return 'none';

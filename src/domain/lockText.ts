@@ -14,7 +14,7 @@ const METHOD_NAMES: Record<BiometricMethod, string> = {
   iris: 'iris scan',
 };
 
-export interface LockSetting {
+interface LockSetting {
   isOn: boolean;
   isDisabled: boolean;
   hint: string;

@@ -2,7 +2,7 @@ import { hasLockTimedOut, type ClockReading } from '../domain/lock';
 import type { Clock } from '../types/system';
 
 /** Measures the app's time in the background against the lock's timeout. */
-export interface BackgroundTimer {
+interface BackgroundTimer {
   /** Has no effect while the timer runs. */
   start(): void;
   /** Discards the elapsed time. Has no effect while the timer is stopped. */

@@ -30,7 +30,7 @@ export interface LockState {
   setLockEnabled: (isEnabled: boolean) => Promise<AuthenticationResult>;
 }
 
-export type LockStore = StoreApi<LockState>;
+type LockStore = StoreApi<LockState>;
 
 interface LockStoreOptions {
   lockService: LockService;

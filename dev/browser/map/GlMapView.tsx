@@ -7,7 +7,7 @@ import type { MapViewProps } from '../../../src/types/map';
 import { createGlMap } from './createGlMap';
 
 /** Browser tests inspect the drawn features through `glMap`. */
-export type GlMapElement = HTMLDivElement & { glMap?: GlMap };
+type GlMapElement = HTMLDivElement & { glMap?: GlMap };
 
 interface SourceDataProps {
   map: GlMap;

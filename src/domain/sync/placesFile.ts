@@ -22,7 +22,7 @@ export interface PlacesFile {
 /** `corruptFile` is an empty, truncated or malformed file of this format and version. */
 export type PlacesFileErrorCode = 'corruptFile' | 'newerVersion' | 'htmlResponse' | 'foreignFile';
 
-export type PlacesFileResult =
+type PlacesFileResult =
   | { file: PlacesFile; errorCode?: undefined }
   | { file?: undefined; errorCode: PlacesFileErrorCode };
 

@@ -29,7 +29,7 @@ const NEXTCLOUD_DEFAULT_DIRECTORY = 'Someplace';
 type HostScope = 'loopback' | 'private' | 'public';
 
 /** `secure` is HTTPS, or HTTP that never leaves the device. */
-export type TransportSecurity = 'secure' | 'privateCleartext' | 'publicCleartext';
+type TransportSecurity = 'secure' | 'privateCleartext' | 'publicCleartext';
 
 function getHostScope(hostname: string): HostScope {
   const address = hostname.replace(/^\[|\]$/g, '');

@@ -11,7 +11,7 @@ const ENTRY_OVERHEAD_BYTES = 256;
 
 export type AppendBytes = (bytes: Uint8Array) => Promise<void>;
 
-export interface ZipWriter {
+interface ZipWriter {
   /** Resolves once the entry has been appended; the writer keeps no reference to `bytes`. */
   addEntry(path: string, bytes: Uint8Array): Promise<void>;
   /** Appends the central directory. */

@@ -3,7 +3,7 @@ import type { Size } from '../../domain/imageTransform';
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

@@ -9,7 +9,7 @@ const VERIFICATION_DELAY_MS = 5 * SECOND_MS;
 const RETRY_BASE_DELAY_MS = 30 * SECOND_MS;
 const RETRY_MAX_DELAY_MS = 15 * MINUTE_MS;
 
-export interface SyncScheduler {
+interface SyncScheduler {
   /** Starts the automatic syncs. The first one waits until the app is active. */
   start(): void;
   syncNow(): Promise<void>;
