@@ -1,20 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { StoreStates } from '../stores/createStores';
 import { useStores } from './useAppStore';
+import { useFocusedValue } from './useFocusedValue';
 
 function skipSubscription(): () => void {
   return () => undefined;
-}
-
-/** Returns `value` as it was when the screen was last focused. */
-export function useFocusedValue<Value>(value: Value): Value {
-  const isFocused = useIsFocused();
-  const [focusedValue, setFocusedValue] = useState(value);
-  if (isFocused && focusedValue !== value) setFocusedValue(value);
-  return focusedValue;
 }
 
 /** Like `useAppStore`, but a change causes no render until the screen is focused again. */

@@ -15,7 +15,8 @@ import {
 import { buildOverlays } from '../../domain/map/overlays';
 import type { Theme } from '../../domain/theme';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useFocusedStore, useFocusedValue } from '../../hooks/useFocusedStore';
+import { useFocusedStore } from '../../hooks/useFocusedStore';
+import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import type { CameraStore } from '../../stores/cameraStore';

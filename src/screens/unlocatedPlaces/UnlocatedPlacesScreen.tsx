@@ -1,14 +1,11 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { GroupedPlaceList } from '../../components/GroupedPlaceList';
 import { Icon } from '../../components/Icon';
-import { ListCell } from '../../components/ListCell';
 import { PlaceRow } from '../../components/PlaceRow';
-import { RowFrame } from '../../components/RowFrame';
 import { Screen } from '../../components/Screen';
 import { ScreenContent } from '../../components/ScreenContent';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -17,7 +14,6 @@ import { CONTENT_COLUMN, SCREEN_MARGIN, SPACING } from '../../constants/layout';
 import { formatCount } from '../../domain/format';
 import { hasCoordinates } from '../../domain/geo';
 import type { Place } from '../../domain/place';
-import type { RowItem } from '../../domain/placeList';
 import { truncateText } from '../../domain/text';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFindLocation } from '../../hooks/useFindLocation';
@@ -31,39 +27,24 @@ function getNotePreview({ note }: Place): string {
   return truncateText(firstLine, NOTE_PREVIEW_LENGTH);
 }
 
-function UnlocatedPlaceList({ places }: { places: Place[] }): ReactNode {
+function UnlocatedPlaceRow({ place }: { place: Place }): ReactNode {
   const findLocation = useFindLocation();
-  const insets = useSafeAreaInsets();
-  // FlashList does not render a row again when only its index changes.
-  const rows = places.map((place, index): RowItem => ({
-    type: 'row',
-    place,
-    isFirstInGroup: index === 0,
-    isLastInGroup: index === places.length - 1,
-  }));
-
-  function renderItem({ item }: ListRenderItemInfo<RowItem>): ReactElement {
-    const { place, isFirstInGroup, isLastInGroup } = item;
-    return (
-      <RowFrame isFirstInGroup={isFirstInGroup} isLastInGroup={isLastInGroup}>
-        <PlaceRow
-          place={place}
-          detail={place.address ?? getNotePreview(place)}
-          accessibilityHint="Searches for its location"
-          trailing={<Icon name="search-outline" color="accent" isFixedSize />}
-          onPress={() => findLocation(place)}
-        />
-      </RowFrame>
-    );
-  }
-
   return (
-    <FlashList
-      data={rows}
-      renderItem={renderItem}
-      CellRendererComponent={ListCell}
-      keyExtractor={(row) => row.place.id}
-      contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xxl }}
+    <PlaceRow
+      place={place}
+      detail={place.address ?? getNotePreview(place)}
+      accessibilityHint="Searches for its location"
+      trailing={<Icon name="search-outline" color="accent" isFixedSize />}
+      onPress={() => findLocation(place)}
+    />
+  );
+}
+
+function UnlocatedPlaceList({ places }: { places: Place[] }): ReactNode {
+  return (
+    <GroupedPlaceList
+      places={places}
+      RowComponent={UnlocatedPlaceRow}
       ListHeaderComponent={
         <AppText color="textMuted" style={styles.introduction}>
           {formatCount(places.length, 'place has', 'places have')} no coordinates. Choose a place to
