@@ -22,7 +22,7 @@ function getLockSwitch() {
 }
 
 describe('Lock screen', () => {
-  test('it shows after 40 s in the background', async () => {
+  test('shows after 40 s in the background', async () => {
     const { device } = await renderWithLock();
 
     await lockApp(device);
@@ -51,7 +51,7 @@ describe('Lock screen', () => {
     expect(queryPlaceRow(PLACE.name)).toBeVisible();
   });
 
-  test('it does not show when no biometrics are enrolled', async () => {
+  test('does not show when no biometrics are enrolled', async () => {
     const { device } = await renderWithLock();
     device.biometrics.state.setState({ enrollment: 'notEnrolled' });
 
@@ -73,7 +73,7 @@ describe('Settings switch', () => {
     expect(queryLockScreen()).toBeVisible();
   });
 
-  test('it stays on after a failed authentication', async () => {
+  test('stays on after a failed authentication', async () => {
     const { device } = await renderWithLock();
     await selectTab('Settings');
     device.biometrics.state.setState({ nextResult: 'failed' });
@@ -84,7 +84,7 @@ describe('Settings switch', () => {
     expect(screen.getByText('App lock is still on')).toBeOnTheScreen();
   });
 
-  test('it stays off and names the cause when the setting cannot be stored', async () => {
+  test('stays off and names the cause when the setting cannot be stored', async () => {
     const { device } = await renderApp();
     await selectTab('Settings');
     device.sqlite.failStatements(/INTO settings/);
@@ -95,7 +95,7 @@ describe('Settings switch', () => {
     expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
   });
 
-  test('it names the method of the phone', async () => {
+  test('names the method of the phone', async () => {
     const device = createTestDevice();
     device.biometrics.state.setState({ methods: ['fingerprint'] });
     await renderApp({ device });
@@ -105,7 +105,7 @@ describe('Settings switch', () => {
     expect(getLockSwitch()).toHaveTextContent(/Fingerprint or passcode/);
   });
 
-  test('it is disabled, with a hint, when no biometrics are enrolled', async () => {
+  test('is disabled, with a hint, when no biometrics are enrolled', async () => {
     const device = createTestDevice();
     device.biometrics.state.setState({ enrollment: 'notEnrolled' });
     await renderApp({ device });
@@ -116,7 +116,7 @@ describe('Settings switch', () => {
     expect(getLockSwitch()).toHaveTextContent(/Set up Face ID/);
   });
 
-  test('it becomes enabled on returning from enrolment', async () => {
+  test('becomes enabled on returning from enrolment', async () => {
     const device = createTestDevice();
     device.biometrics.state.setState({ enrollment: 'notEnrolled' });
     await renderApp({ device });

@@ -77,7 +77,7 @@ test.each(['Save to folder', 'Close'])('%s deletes the temporary file', async (b
   expect(sharing.files.size).toBe(0);
 });
 
-test('cancelling the directory picker keeps the file on offer', async () => {
+test('cancelling the directory picker keeps the file available', async () => {
   const { sharing } = await openScreen();
   sharing.state.setState({ cancelsDirectoryPicker: true });
   await pressButton(/^Back up/);

@@ -155,7 +155,7 @@ test('a half-filled form survives the lock', async () => {
 describe('app-switcher cover', () => {
   const queryCover = () => screen.queryByRole('img', { name: 'Someplace is hidden' });
 
-  test.each(['inactive', 'background'])('it shows while the app is %s', async (status) => {
+  test.each(['inactive', 'background'])('shows while the app is %s', async (status) => {
     const { device } = await renderWithLock();
 
     await performAction(() => device.appState.setStatus(status));
@@ -163,7 +163,7 @@ describe('app-switcher cover', () => {
     expect(queryCover()).toBeVisible();
   });
 
-  test('it is removed when the app returns', async () => {
+  test('is removed when the app returns', async () => {
     const { device } = await renderWithLock();
     await performAction(() => device.appState.setStatus('background'));
 
@@ -172,7 +172,7 @@ describe('app-switcher cover', () => {
     expect(queryCover()).toBeNull();
   });
 
-  test('it does not show when the lock is off', async () => {
+  test('does not show when the lock is off', async () => {
     const { device } = await renderApp();
 
     await performAction(() => device.appState.setStatus('background'));

@@ -62,7 +62,7 @@ async function readPhotoWidth({ placeRepository, photoFiles }) {
   return (await readImageMetadata(await photoFiles.readPhoto(photoId))).width;
 }
 
-test('after a failure at any step, the place has the photo that the user was told', async () => {
+test('after a failure at any step, the stored photo matches the reported outcome', async () => {
   const combinations = new Set();
 
   for (const { outcome, restartedContext } of await replacePhotoAtEachStep('failure')) {
@@ -112,7 +112,7 @@ test('a JPEG that Android truncated is reported as full storage', async () => {
 test.each([
   ['photoPicker', 'pickImage'],
   ['imageManipulator', 'convertToJpeg'],
-])('a full disk in %s is not blamed on the image', async (dependency, method) => {
+])('a full disk in %s is not reported as an unreadable image', async (dependency, method) => {
   const context = createPhotoContext();
   jest.spyOn(context[dependency], method).mockRejectedValue(new Error('No space left on device'));
 

@@ -86,7 +86,7 @@ describe('pickPhoto', () => {
 });
 
 describe('recoverDraft', () => {
-  test('it returns the unvalidated text with the photo taken meanwhile', async () => {
+  test('returns the unvalidated text with the photo taken meanwhile', async () => {
     const context = createPhotoContext();
     await context.interruptCamera(DRAFT, await createJpeg());
 
@@ -96,7 +96,7 @@ describe('recoverDraft', () => {
     expect(draft).toStrictEqual({ placeId: null, changes: { ...DRAFT.changes, photoId } });
   });
 
-  test('it finds the camera’s file when the pending result was lost', async () => {
+  test('finds the camera’s file when the pending result was lost', async () => {
     const context = createPhotoContext();
     await context.interruptCamera(DRAFT, await createJpeg());
     context.photoPicker.state.setState({ pendingUri: null });
@@ -106,7 +106,7 @@ describe('recoverDraft', () => {
     expect(await context.photoFiles.listPhotoIds()).toEqual([draft.changes.photoId]);
   });
 
-  test('it ignores the empty file of a cancelled camera', async () => {
+  test('ignores the empty file of a cancelled camera', async () => {
     const context = createPhotoContext();
     await context.interruptCamera(DRAFT);
     context.fileStorage.addCacheFile('ImagePicker', new Uint8Array());
@@ -114,7 +114,7 @@ describe('recoverDraft', () => {
     expect(await context.restartApp().photoService.recoverDraft()).toEqual({ draft: DRAFT });
   });
 
-  test('it ignores a file that an earlier picker left', async () => {
+  test('ignores a file that an earlier picker left', async () => {
     const context = createPhotoContext();
     context.fileStorage.addCacheFile('ImagePicker', await createJpeg());
     await context.interruptCamera(DRAFT);
@@ -122,7 +122,7 @@ describe('recoverDraft', () => {
     expect(await context.restartApp().photoService.recoverDraft()).toEqual({ draft: DRAFT });
   });
 
-  test('it does not retry an image whose decoding ended the process', async () => {
+  test('does not retry an image whose decoding ended the process', async () => {
     const context = createPhotoContext();
     await context.interruptCamera(DRAFT, await createJpeg());
     const { imageManipulator, photoService } = context.restartApp();
@@ -134,14 +134,14 @@ describe('recoverDraft', () => {
     expect(await context.restartApp().photoService.recoverDraft()).toBeNull();
   });
 
-  test('it returns the text when the camera was cancelled', async () => {
+  test('returns the text when the camera was cancelled', async () => {
     const context = createPhotoContext();
     await context.interruptCamera(DRAFT);
 
     expect(await context.restartApp().photoService.recoverDraft()).toEqual({ draft: DRAFT });
   });
 
-  test('it returns the text and the reason when the photo is unreadable', async () => {
+  test('returns the text and the reason when the photo is unreadable', async () => {
     const context = createPhotoContext();
     await context.interruptCamera(DRAFT, Buffer.from('not an image'));
 
@@ -151,7 +151,7 @@ describe('recoverDraft', () => {
     expect(describeError(photoError)).toMatch('That picture can’t be opened.');
   });
 
-  test('it returns a draft only once', async () => {
+  test('returns a draft only once', async () => {
     const context = createPhotoContext();
     await context.interruptCamera(DRAFT);
     await context.restartApp().photoService.recoverDraft();
@@ -159,7 +159,7 @@ describe('recoverDraft', () => {
     expect(await context.restartApp().photoService.recoverDraft()).toBeNull();
   });
 
-  test('it returns nothing after a picker that finished', async () => {
+  test('returns nothing after a picker that finished', async () => {
     const context = createPhotoContext();
     await context.pickPhoto();
 

@@ -195,7 +195,7 @@ describe('a flight from Lisbon to Tokyo, with no signal at the boundary exit', (
     expect(context.getRegionIds()).toEqual(lisbonRegionIds);
   });
 
-  test('after a failed retry in the air, a Tokyo place notifies with the app still closed', async () => {
+  test('after a retry without a signal, a Tokyo place notifies with the app still closed', async () => {
     await context.advanceTime(10 * SECOND_MS);
     await context.advanceTime(15 * MINUTE_MS);
     await context.advanceTime(10 * SECOND_MS);
