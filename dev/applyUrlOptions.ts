@@ -20,6 +20,7 @@ export async function applyUrlOptions({ services, fakes }: Preview): Promise<voi
   if (insets === 'notch') fakes.display.state.setState({ insets });
 
   if (reset !== undefined) {
+    localStorage.clear();
     await deleteDatabaseAsync(DATABASE_NAME);
     await fakes.fileStorage.deleteAllFiles();
   }

@@ -9,6 +9,8 @@
 
 .phone {
   flex-direction: column;
+  /* On a phone, a double tap or a swipe selects no text. */
+  user-select: none;
 }
 
 /* A multiline input grows with its text, as on a phone. */
@@ -125,4 +127,24 @@
 
 .system-message span {
   overflow-wrap: anywhere;
+}
+
+.tab-notice {
+  position: fixed;
+  inset: 40% 20px auto;
+  max-width: 420px;
+  margin: auto;
+  font:
+    16px/24px system-ui,
+    sans-serif;
+  text-align: center;
+  /* A single tab gets the lock before the notice appears. */
+  animation: stay-hidden 1s;
+}
+
+@keyframes stay-hidden {
+  from,
+  to {
+    visibility: hidden;
+  }
 }
