@@ -6,6 +6,7 @@ import { CATEGORIES } from '../../constants/categories';
 import { SCREEN_MARGIN, SIZES, SPACING } from '../../constants/layout';
 import { useAppStore } from '../../hooks/useAppStore';
 import { FilterChip } from './FilterChip';
+import { useChipScrolling } from './useChipScrolling';
 
 /** The chips of the shared filter. It supplies its own screen margin, so it scrolls edge to edge. */
 export function CategoryFilter({ isFloating = false }: { isFloating?: boolean }): ReactNode {
@@ -15,8 +16,10 @@ export function CategoryFilter({ isFloating = false }: { isFloating?: boolean })
   // On a tablet the column ends short of the screen's edge, where a cut-off chip looks broken.
   // Over the map, a second row would cover pins.
   const isWrapped = useSafeAreaFrame().width > SIZES.contentMaxWidth && !isFloating;
+  const { scrollViewRef, handleChipLayout } = useChipScrolling(categories.at(-1));
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       scrollEnabled={!isWrapped}
       showsHorizontalScrollIndicator={false}
@@ -39,6 +42,7 @@ export function CategoryFilter({ isFloating = false }: { isFloating?: boolean })
           isSelected={categories.includes(category)}
           isFloating={isFloating}
           onPress={() => toggleCategory(category)}
+          onLayout={({ nativeEvent }) => handleChipLayout(category, nativeEvent.layout.x)}
         />
       ))}
     </ScrollView>

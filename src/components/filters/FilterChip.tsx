@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 
 import { CATEGORY_ICONS, CATEGORY_LABELS, type Category } from '../../constants/categories';
 import { BORDER_WIDTH, RADIUS, SHADOWS, SPACING } from '../../constants/layout';
@@ -14,6 +14,7 @@ interface FilterChipProps {
   isSelected: boolean;
   isFloating: boolean;
   onPress: () => void;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 export function FilterChip({
@@ -21,6 +22,7 @@ export function FilterChip({
   isSelected,
   isFloating,
   onPress,
+  onLayout,
 }: FilterChipProps): ReactNode {
   const styles = useStyles();
   const label = category ? CATEGORY_LABELS[category] : 'All';
@@ -31,6 +33,7 @@ export function FilterChip({
       aria-checked={isSelected}
       style={styles.target}
       onPress={onPress}
+      onLayout={onLayout}
     >
       <View style={[styles.chip, isSelected && styles.selected, isFloating && styles.floating]}>
         {category && (
