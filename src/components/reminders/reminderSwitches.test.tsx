@@ -71,6 +71,15 @@ describe('turning on the master switch', () => {
     expect(screen.getByText('On for 1 place')).toBeOnTheScreen();
   });
 
+  test('granting location adds distances to the list', async () => {
+    await pressControl('switch', MASTER_SWITCH);
+    await pressButton('Continue');
+
+    await selectTab('Places');
+
+    expect(screen.getByRole('button', { name: /\d k?m/ })).toBeOnTheScreen();
+  });
+
   test('the explanation is skipped when every permission is granted', async () => {
     grantReminderPermissions(device);
 
