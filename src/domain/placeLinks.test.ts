@@ -1,4 +1,5 @@
 import { createPlace, LISBON } from '../../test/support/factories';
+import { parseLocationText } from './locationText';
 import { buildMapsUrl, buildShareText } from './placeLinks';
 
 test.each([
@@ -18,6 +19,14 @@ test('shared text has the name, address and a map link, but not the note', () =>
   const place = createPlace({ name: 'Graça', address: 'Lisbon', note: 'private', ...LISBON });
 
   expect(buildShareText(place)).toBe(
-    'Graça\nLisbon\nhttps://www.openstreetmap.org/?mlat=38.71630&mlon=-9.13160&zoom=17',
+    'Graça\nhttps://www.openstreetmap.org/?mlat=38.71630&mlon=-9.13160&zoom=17\nLisbon',
   );
+});
+
+test('shared text without its line breaks parses to the name and coordinates', () => {
+  const place = createPlace({ name: 'Graça', address: 'Calçada da Graça 12, Lisbon', ...LISBON });
+
+  const pastedText = buildShareText(place).replaceAll('\n', ' ');
+
+  expect(parseLocationText(pastedText)).toMatchObject({ name: 'Graça', ...LISBON });
 });

@@ -32,5 +32,6 @@ export function buildShareText(place: Place): string {
   const mapUrl =
     hasCoordinates(place) &&
     `https://www.openstreetmap.org/?mlat=${place.lat.toFixed(5)}&mlon=${place.lng.toFixed(5)}&zoom=17`;
-  return [place.name, getFullAddress(place), mapUrl].filter(Boolean).join('\n');
+  // Pasted into a single-line field, the text loses its line breaks; `mapUrl` then ends the name.
+  return [place.name, mapUrl, getFullAddress(place)].filter(Boolean).join('\n');
 }
