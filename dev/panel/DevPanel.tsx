@@ -15,7 +15,10 @@ export function DevPanel({ preview }: { preview: Preview }): ReactNode {
   return (
     <aside className="dev-panel">
       <h1>Someplace preview</h1>
-      <p>These controls stand in for the phone. Escape is Android’s back button, a reload restarts the app, and Shift with the mouse wheel scrolls sideways.</p>
+      <p>
+        These controls stand in for the phone. Escape is Android’s back button, a reload restarts
+        the app, and Shift with the mouse wheel scrolls sideways.
+      </p>
       <PanelSection title="Data">
         <PanelButtons
           actions={{

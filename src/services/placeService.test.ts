@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { createPlace } from '../../test/support/factories';
 import { createTestContext } from '../../test/support/testContext';
+import { buildTombstone } from '../domain/place';
 import { PlaceNotFoundError } from './placeService';
 
 const place = createPlace({ name: 'Secret Garden', note: 'private note' });
@@ -28,23 +31,48 @@ test('unmarking a place clears visitedAt', async () => {
 test('an edit keeps a field that changed after the form opened', async () => {
   await context.placeService.updatePlace(place.id, { note: 'synced note' });
 
-  const savedPlace = await context.placeService.saveEdit(place, { ...place, name: 'Renamed' });
+  await context.placeService.saveEdit(place, { ...place, name: 'Renamed' });
 
-  expect(savedPlace).toMatchObject({ name: 'Renamed', note: 'synced note' });
+  expect(await context.placeRepository.getPlace(place.id)).toMatchObject({
+    name: 'Renamed',
+    note: 'synced note',
+  });
 });
 
 test('an edit without changes keeps updatedAt', async () => {
-  expect(await context.placeService.saveEdit(place, place)).toEqual(place);
+  await context.placeService.saveEdit(place, place);
+
+  expect(await context.placeRepository.getPlace(place.id)).toEqual(place);
 });
 
-test('an edit of a place that was deleted meanwhile is saved as a new place', async () => {
-  await context.placeService.deletePlaces([place.id]);
+describe('an edit of a place that was deleted meanwhile', () => {
+  const original = createPlace({
+    visited: true,
+    visitedAt: place.createdAt,
+    photoId: randomUUID(),
+  });
+  // The deleting device's clock is ahead.
+  const tombstone = buildTombstone(original, new Date('2030-01-01T00:00:00.000Z'));
+  let restoredPlace;
 
-  await context.placeService.saveEdit(place, { ...place, name: 'Renamed' });
+  beforeEach(async () => {
+    await context.saveRecords([tombstone]);
+    await context.placeService.saveEdit(original, { ...original, name: 'Renamed' });
+    restoredPlace = await context.placeRepository.getPlace(original.id);
+  });
 
-  expect(await context.placeRepository.getPlaces()).toMatchObject([
-    { name: 'Renamed', note: place.note },
-  ]);
+  test('restores the place with the edit and its original dates', () => {
+    const { createdAt, visitedAt } = original;
+    expect(restoredPlace).toMatchObject({ name: 'Renamed', createdAt, visitedAt });
+  });
+
+  test('is newer than the tombstone', () => {
+    expect(Date.parse(restoredPlace.updatedAt)).toBeGreaterThan(Date.parse(tombstone.updatedAt));
+  });
+
+  test('does not reference the deleted photo', () => {
+    expect(restoredPlace.photoId).toBeNull();
+  });
 });
 
 test('updating a deleted place rejects', async () => {

@@ -26,9 +26,9 @@ export interface PlaceService {
   updatePlace(id: string, changes: PlaceChanges): Promise<void>;
   /**
    * Saves the fields that differ from `original`, which keeps changes synced since the form opened.
-   * If the place has been deleted since, the edit is saved as a new place.
+   * If the place has been deleted since, it is restored from `original` with the edit.
    */
-  saveEdit(original: Place, fields: PlaceFields): Promise<Place>;
+  saveEdit(original: Place, fields: PlaceFields): Promise<void>;
   setVisited(id: string, visited: boolean): Promise<void>;
   /** Replaces each place with a tombstone. Unknown and deleted ids are ignored. */
   deletePlaces(ids: string[]): Promise<void>;
@@ -61,6 +61,15 @@ export function createPlaceService(options: PlaceServiceOptions): PlaceService {
     if (!(await updateIfPresent(id, changes))) throw new PlaceNotFoundError();
   }
 
+  async function restorePlace(original: Place, changes: PlaceChanges): Promise<void> {
+    await placeRepository.writeRecords('local', async (connection) => {
+      const [tombstone] = await selectRecordsByIds(connection, [original.id]);
+      // The result must be newer than the tombstone. The photo was deleted with its place.
+      const place = { ...original, updatedAt: (tombstone ?? original).updatedAt, photoId: null };
+      return [applyPlaceChanges(place, changes, clock.now())];
+    });
+  }
+
   return {
     addPlace,
     updatePlace,
@@ -72,8 +81,7 @@ export function createPlaceService(options: PlaceServiceOptions): PlaceService {
         Object.keys(changes).length === 0
           ? await placeRepository.getPlace(original.id)
           : await updateIfPresent(original.id, changes);
-      // The original photo was deleted with its place.
-      return place ?? addPlace({ ...fields, photoId: changes.photoId ?? null });
+      if (!place) await restorePlace(original, changes);
     },
 
     setVisited: (id, visited) =>

@@ -9,7 +9,9 @@ import {
   pressButton,
   queryPlaceRow,
   selectTab,
+  waitForTabTransition,
 } from '../../../test/support/userActions';
+import { DEFAULT_PLACE_FIELDS } from '../../domain/place';
 
 const existingPlace = createPlace({ name: 'Viewpoint', ...LISBON });
 let app;
@@ -39,6 +41,30 @@ test('Save opens the place’s detail', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('heading', { name: 'Night Owl' })).toBeOnTheScreen();
+});
+
+describe('with a search active in the list', () => {
+  beforeEach(() =>
+    performAction(() => app.stores.filter.getState().updateFilter({ query: 'owl' })),
+  );
+
+  async function addPlaceAndReturn(name) {
+    await enterText('Name', name);
+    await pressButton('Save');
+    await pressButton('Back');
+  }
+
+  test('a new place that the search excludes is listed', async () => {
+    await addPlaceAndReturn('Early Bird');
+
+    expect(queryPlaceRow('Early Bird')).toBeOnTheScreen();
+  });
+
+  test('a new place that matches keeps the search', async () => {
+    await addPlaceAndReturn('Night Owl');
+
+    expect(screen.getByLabelText('Search your places')).toHaveDisplayValue('owl');
+  });
 });
 
 test.each([
@@ -85,10 +111,81 @@ describe('with the name and position of a saved place', () => {
     expect(screen.getByText('Viewpoint is 20 m away.')).toBeOnTheScreen();
   });
 
+  describe('leaving through the saved place’s Show on map', () => {
+    beforeEach(async () => {
+      await pressButton('View it');
+      await pressButton('Show on map');
+    });
+
+    test('Keep editing returns to the form', async () => {
+      await pressButton('Keep editing');
+
+      expect(screen.getByLabelText('Name')).toHaveDisplayValue('viewpoint');
+    });
+
+    test('Discard continues to the map', async () => {
+      await pressButton('Discard');
+      await waitForTabTransition();
+
+      expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+    });
+  });
+
   test('the place can still be saved', async () => {
     await pressButton('Save');
 
     expect(await getAddedPlaces()).toHaveLength(1);
+  });
+});
+
+describe('with several queries in one form', () => {
+  beforeEach(() => selectTab('Search'));
+
+  async function submitQuery(query) {
+    await enterText('Search for a place', query);
+    await pressButton('Search');
+  }
+
+  test('Add it by hand drops the fields of an earlier result', async () => {
+    await submitQuery('city museum');
+    await pressButton(/^City Museum/);
+    await pressButton('Choose another result');
+    await submitQuery('Night Owl');
+
+    await pressButton('Add it by hand');
+    await pressButton('Save');
+
+    expect(await getAddedPlaces()).toMatchObject([{ ...DEFAULT_PLACE_FIELDS, name: 'Night Owl' }]);
+  });
+
+  test('the latest query becomes the name', async () => {
+    await submitQuery('Nihgt Owl');
+    await pressButton('Add it by hand');
+    await selectTab('Search');
+    await submitQuery('Night Owl');
+
+    await pressButton('Add it by hand');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Night Owl');
+  });
+
+  test('a query does not replace a typed name', async () => {
+    await selectTab('Manual');
+    await enterText('Name', 'Early Bird');
+    await selectTab('Search');
+    await submitQuery('Night Owl');
+
+    await pressButton('Add it by hand');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Early Bird');
+  });
+
+  test('the Search key keeps the notice about a pasted short link', async () => {
+    await enterText('Search for a place', 'https://maps.app.goo.gl/ExampleToken12345');
+
+    fireEvent(screen.getByLabelText('Search for a place'), 'submitEditing');
+
+    expect(screen.getByText('Link kept in the note')).toBeOnTheScreen();
   });
 });
 

@@ -7,6 +7,7 @@ import { ScreenContent } from '../../components/ScreenContent';
 import type { Place } from '../../domain/place';
 import { usePlace } from '../../hooks/usePlace';
 import type { PlaceFormParams, StackScreenProps } from '../../types/routes';
+import { DeletedPlaceNotice } from './DeletedPlaceNotice';
 import { DuplicateWarning } from './DuplicateWarning';
 import { FormHeader } from './FormHeader';
 import { FormTabs } from './FormTabs';
@@ -48,6 +49,7 @@ function PlaceForm({ savedPlace, params }: PlaceFormProps): ReactNode {
         />
         <ScreenContent>
           <FormTabs formSearch={formSearch} />
+          {savedPlace && <DeletedPlaceNotice savedPlace={savedPlace} />}
           {areFieldsVisible && <DuplicateWarning ownId={savedPlace?.id} />}
           {formSearch.tab === 'search' ? <SearchTab formSearch={formSearch} /> : <ManualTab />}
           {areFieldsVisible && (

@@ -36,7 +36,7 @@ export function SearchTab({ formSearch }: { formSearch: FormSearch }): ReactNode
           <Button
             label="Add it by hand"
             icon="create-outline"
-            onPress={() => formSearch.setTab('manual')}
+            onPress={formSearch.enterQueryManually}
           />
         }
       />

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { DEFAULT_CATEGORY } from '../../constants/categories';
 import { isImportedExternalId } from '../../domain/import/externalIds';
 import {
   getPastedFields,
@@ -28,13 +29,18 @@ export interface FormSearch {
   setTab: (tab: FormTab) => void;
   setQuery: (query: string) => void;
   submitQuery: () => void;
+  /** Continues on the Manual tab after a search without results. */
+  enterQueryManually: () => void;
   selectResult: (result: SearchResult) => void;
   reopenResults: () => void;
 }
 
 const NO_SEARCH_RESULT = {
   name: '',
+  category: DEFAULT_CATEGORY,
   address: null,
+  lat: null,
+  lng: null,
   countryCode: null,
   externalId: null,
   source: 'manual',
@@ -54,27 +60,43 @@ export function useFormSearch(form: PlaceFormApi, params: PlaceFormParams): Form
   const [isSearchUnavailable, setIsSearchUnavailable] = useState(false);
   const [pastedLocation, setPastedLocation] = useState<PastedLocation | null>(null);
   const [searchBias, setSearchBias] = useState(params.searchBias);
+  const [copiedQuery, setCopiedQuery] = useState('');
+
+  /** Replaces only an empty name or one that was copied from an earlier query. */
+  function copyQueryToName(): void {
+    const name = query.trim();
+    if (name === '' || !['', copiedQuery].includes(form.getValues('name'))) return;
+    setFormValues(form, { name });
+    setCopiedQuery(name);
+  }
 
   function setTab(nextTab: FormTab): void {
-    if (nextTab === 'manual' && query.trim() && !form.getValues('name')) {
-      setFormValues(form, { name: query.trim() });
-    }
+    if (nextTab === 'manual') copyQueryToName();
     setActiveTab(nextTab);
+  }
+
+  /** Removes the fields that an earlier result supplied. A saved place keeps its fields. */
+  function discardEarlierResult(): void {
+    const hasResult = !params.placeId && form.getValues('source') === 'search';
+    if (hasResult) setFormValues(form, NO_SEARCH_RESULT);
+  }
+
+  function enterQueryManually(): void {
+    discardEarlierResult();
+    setTab('manual');
   }
 
   function fallBackToManual(): void {
     setIsSearchUnavailable(true);
-    setTab('manual');
+    enterQueryManually();
   }
 
   const search = usePlaceSearch(fallBackToManual);
 
   function fillLocatedPlace(location: PastedLocation): void {
-    // In a new place, the link replaces an earlier result or link. A saved place keeps its text.
-    if (!params.placeId) {
-      if (form.getValues('source') === 'search') setFormValues(form, NO_SEARCH_RESULT);
-      if (location.name) setFormValues(form, { name: location.name });
-    }
+    discardEarlierResult();
+    // In a new place, the link's name replaces that of an earlier link.
+    if (!params.placeId && location.name) setFormValues(form, { name: location.name });
     setFormValues(form, getPastedFields(location, form.getValues()));
     Keyboard.dismiss();
     setQueryText('');
@@ -112,7 +134,7 @@ export function useFormSearch(form: PlaceFormApi, params: PlaceFormParams): Form
   function submitQuery(): void {
     const location = readPastedLocation(query);
     if (location) applyPastedLocation(location);
-    else searchForQuery();
+    else if (query.trim()) searchForQuery();
   }
 
   const handleInitialConnection = useEffectEvent((isConnected: boolean) => {
@@ -136,6 +158,7 @@ export function useFormSearch(form: PlaceFormApi, params: PlaceFormParams): Form
     const currentId = form.getValues('externalId');
     const externalId = isImportedExternalId(currentId) ? currentId : result.externalId;
     setFormValues(form, { ...result, externalId, source: 'search' });
+    setCopiedQuery('');
     setHasSelectedResult(true);
   }
 
@@ -149,6 +172,7 @@ export function useFormSearch(form: PlaceFormApi, params: PlaceFormParams): Form
     setTab,
     setQuery,
     submitQuery,
+    enterQueryManually,
     selectResult,
     reopenResults: () => setHasSelectedResult(false),
   };

@@ -12,6 +12,7 @@ import {
 import { reportFailure } from '../../hooks/toast';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useRevealPlace } from '../../hooks/useRevealPlace';
 import { useServices } from '../../hooks/useServices';
 import type { PlaceFormParams } from '../../types/routes';
 import type { PlaceFormApi } from './formValues';
@@ -29,6 +30,7 @@ export function usePlaceForm(
   const { placeService, haptics } = useServices();
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirmation();
+  const revealPlace = useRevealPlace();
   // A ref, because the second tap of a double tap arrives before the next render.
   const saveStatusRef = useRef<'unsaved' | 'saving' | 'saved'>('unsaved');
 
@@ -38,28 +40,41 @@ export function usePlaceForm(
   });
   const { isDirty } = useFormState({ control: form.control });
 
+  function confirmDiscard(): Promise<boolean> {
+    // Over another place's detail screen, the question would seem to be about that place.
+    if (!navigation.isFocused()) navigation.popTo('PlaceForm', undefined, { merge: true });
+    return requestConfirmation({
+      title: savedPlace ? 'Discard your changes?' : 'Discard this place?',
+      message: 'What you entered here hasn’t been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+  }
+
   usePreventRemove(isDirty || isDraft, async ({ data }) => {
     if (saveStatusRef.current === 'saving') return;
-    const canLeave =
-      saveStatusRef.current === 'saved' ||
-      (await requestConfirmation({
-        title: savedPlace ? 'Discard your changes?' : 'Discard this place?',
-        message: 'What you entered here hasn’t been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
+    const canLeave = saveStatusRef.current === 'saved' || (await confirmDiscard());
     if (canLeave) navigation.dispatch(data.action);
   });
 
+  /** Resolves to the id of the saved place. */
+  async function commitFields(fields: PlaceFields): Promise<string> {
+    if (savedPlace) {
+      await placeService.saveEdit(savedPlace, fields);
+      return savedPlace.id;
+    }
+    const { id } = await placeService.addPlace(fields);
+    revealPlace(id);
+    return id;
+  }
+
   async function commitAndLeave(fields: PlaceFields): Promise<void> {
-    const place = await (savedPlace
-      ? placeService.saveEdit(savedPlace, fields)
-      : placeService.addPlace(fields));
+    const placeId = await commitFields(fields);
     saveStatusRef.current = 'saved';
     haptics.playSuccess();
-    if (savedPlace) navigation.popTo('PlaceDetail', { placeId: place.id });
-    else navigation.replace('PlaceDetail', { placeId: place.id });
+    if (savedPlace) navigation.popTo('PlaceDetail', { placeId });
+    else navigation.replace('PlaceDetail', { placeId });
   }
 
   async function saveFields(fields: PlaceFields): Promise<void> {

@@ -25,6 +25,11 @@ async function renderDetailOfSyncedPlace(appOptions = {}) {
 
   return {
     getPlace: () => placeRepository.getPlace(place.id),
+    async syncRemoteDeletion() {
+      await tablet.placeService.deletePlaces([place.id]);
+      await tablet.syncNow();
+      await performAction(syncService.syncNow);
+    },
     async syncRemoteEdit(changes) {
       await tablet.placeService.updatePlace(place.id, changes);
       await tablet.syncNow();
@@ -71,4 +76,13 @@ test('saving an open form keeps a synced edit of another field', async () => {
   await pressButton('Save');
 
   expect(await getPlace()).toMatchObject({ name: 'Early Bird', note: 'Closed on Mondays' });
+});
+
+test('an open form reports a synced deletion', async () => {
+  const { syncRemoteDeletion } = await renderDetailOfSyncedPlace();
+  await pressButton(/^Edit/);
+
+  await syncRemoteDeletion();
+
+  expect(screen.getByText('Save to bring it back.')).toBeOnTheScreen();
 });
