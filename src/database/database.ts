@@ -4,6 +4,8 @@ import { ignoreError, UserFacingError } from '../domain/errors';
 import type { DatabaseConnection, OpenConnection } from '../types/database';
 import { MIGRATIONS } from './migrations';
 
+// 5,000 places exceed the default of 2 MB, so each scan would read the whole file again.
+const PAGE_CACHE_KIB = 8192;
 const BUSY_TIMEOUT_MS = 5000;
 
 /** Uses only its `connection`: calling `read` or `write` from inside a task deadlocks. */
@@ -32,7 +34,9 @@ async function runTransaction<Result>(
 }
 
 async function migrateSchema(connection: DatabaseConnection): Promise<void> {
-  await connection.execAsync(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}`);
+  await connection.execAsync(
+    `PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}; PRAGMA cache_size = -${PAGE_CACHE_KIB}`,
+  );
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) {
