@@ -13,7 +13,7 @@ export interface SettingsRepository {
   subscribe: Emitter<Settings>['subscribe'];
 }
 
-export async function selectSettings(connection: DatabaseConnection): Promise<Settings> {
+async function selectSettings(connection: DatabaseConnection): Promise<Settings> {
   const sql = `SELECT ${COLUMNS.join(', ')} FROM settings`;
   const [row] = await connection.getAllAsync<SqlRow<Settings>>(sql, []);
   if (!row) return DEFAULT_SETTINGS;

@@ -1,7 +1,7 @@
-const NON_ASCII = /[^\0-\x7F]/;
+const NON_ASCII_PATTERN = /[^\0-\x7F]/;
 
 // Only this block: the combining marks of Japanese, Thai and Devanagari change the word.
-const COMBINING_DIACRITICS = /[\u0300-\u036F]/g;
+const COMBINING_DIACRITIC_PATTERN = /[\u0300-\u036F]/g;
 
 /** Characters that NFD does not decompose, and the punctuation that phone keyboards substitute. */
 const CHARACTER_REPLACEMENTS: Record<string, string> = {
@@ -21,17 +21,23 @@ const CHARACTER_REPLACEMENTS: Record<string, string> = {
   '“': '"',
   '”': '"',
 };
-const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(CHARACTER_REPLACEMENTS).join('')}]`, 'g');
+const REPLACED_CHARACTER_PATTERN = new RegExp(
+  `[${Object.keys(CHARACTER_REPLACEMENTS).join('')}]`,
+  'g',
+);
 
 /** Removes case, and accents in Latin, Greek and Cyrillic. Other scripts are unchanged. */
 export function normalizeSearchText(text: string): string {
   const lowerCaseText = text.toLowerCase();
   // On Android, each normalize() call crosses into Java.
-  if (!NON_ASCII.test(lowerCaseText)) return lowerCaseText;
+  if (!NON_ASCII_PATTERN.test(lowerCaseText)) return lowerCaseText;
   return lowerCaseText
     .normalize('NFD')
-    .replace(COMBINING_DIACRITICS, '')
-    .replace(REPLACED_CHARACTERS, (character) => CHARACTER_REPLACEMENTS[character] ?? character)
+    .replace(COMBINING_DIACRITIC_PATTERN, '')
+    .replace(
+      REPLACED_CHARACTER_PATTERN,
+      (character) => CHARACTER_REPLACEMENTS[character] ?? character,
+    )
     .normalize('NFC');
 }
 

@@ -14,7 +14,7 @@ const photoEntrySchema = photoSchema.omit({ localPath: true, uploaded: true });
 export const PLACE_ENTRY_KEYS = Object.keys(placeEntrySchema.shape);
 export const PHOTO_ENTRY_KEYS = Object.keys(photoEntrySchema.shape);
 
-export type EntryFields = Record<string, unknown>;
+type EntryFields = Record<string, unknown>;
 
 /** Returns the fields of an unvalidated entry; none if it is not an object. */
 export function getEntryFields(entry: unknown): EntryFields {

@@ -22,7 +22,7 @@ interface LocalData {
   photos: Photo[];
 }
 
-export interface FileMerge {
+interface FileMerge {
   /** Remote records that are new to this device or replace a local one. */
   incomingRecords: PlaceRecord[];
   /** Metadata of referenced photos that have no local row. */

@@ -7,6 +7,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ListCell } from '../../components/ListCell';
 import type { PlaceListItem, SectionItem } from '../../domain/placeList';
 import { useStores } from '../../hooks/useAppStore';
+import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useTheme } from '../../hooks/useTheme';
 import { ADD_BUTTON_CLEARANCE } from './AddButton';
 import { CountryHeader } from './CountryHeader';
@@ -15,7 +16,6 @@ import { NoMatches } from './NoMatches';
 import { PlaceListHeader } from './PlaceListHeader';
 import { PlaceListRow } from './PlaceListRow';
 import { usePlaceList } from './usePlaceList';
-import { useValueAtLastFocus } from './useValueAtLastFocus';
 
 // The window height, at 100% text size, that leaves room for rows below a fixed header.
 const FIXED_HEADER_MIN_HEIGHT = 680;
@@ -36,7 +36,7 @@ export function PlaceList(): ReactNode {
   const { items, sections } = usePlaceList();
   const listRef = useRef<FlashListRef<PlaceListItem>>(null);
   const [isCountrySheetOpen, setIsCountrySheetOpen] = useState(false);
-  const textScale = useValueAtLastFocus(useTheme().textScale);
+  const textScale = useFocusedValue(useTheme().textScale);
   const isHeaderFixed = useSafeAreaFrame().height >= FIXED_HEADER_MIN_HEIGHT * textScale;
 
   useScrollToTop(listRef);
