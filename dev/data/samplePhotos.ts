@@ -18,6 +18,9 @@ import supertrees from './pictures/supertrees.jpg';
 import tarts from './pictures/tarts.jpg';
 import viewpoint from './pictures/viewpoint.jpg';
 
+// IndexedDB slows down with thousands of pending transactions.
+const WRITE_BATCH_SIZE = 25;
+
 const PICTURES_BY_PLACE_NAME = new Map([
   ['Arashiyama Bamboo Grove', bamboo],
   ['Arthur’s Seat', hill],
@@ -86,13 +89,20 @@ async function assignPictures(places: Place[]): Promise<Map<string, PictureImage
 export async function attachSamplePhotos(services: Services, places: Place[]): Promise<Place[]> {
   const { database, photoFiles, fileStorage, clock } = services;
   const assignments = await assignPictures(places);
-  const photos = await Promise.all(
-    [...assignments].map(async ([photoId, { photo, thumbnail }]) => {
-      await photoFiles.writePhoto(photoId, photo.bytes);
-      await fileStorage.writeFile(getThumbnailPath(photoId), thumbnail.bytes);
-      return buildPhoto(photoId, photo, clock.now());
-    }),
+  const pendingImages = [...assignments];
+  const photos = pendingImages.map(([photoId, { photo }]) =>
+    buildPhoto(photoId, photo, clock.now()),
   );
+  while (pendingImages.length > 0) {
+    await Promise.all(
+      pendingImages
+        .splice(0, WRITE_BATCH_SIZE)
+        .flatMap(([photoId, { photo, thumbnail }]) => [
+          photoFiles.writePhoto(photoId, photo.bytes),
+          fileStorage.writeFile(getThumbnailPath(photoId), thumbnail.bytes),
+        ]),
+    );
+  }
   await database.write((connection) => upsertPhotos(connection, photos));
   return places.map((place) =>
     assignments.has(place.id) ? { ...place, photoId: place.id } : place,
