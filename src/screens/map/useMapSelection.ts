@@ -5,8 +5,8 @@ import { MAP_ZOOM } from '../../constants/map';
 import { areColocated } from '../../domain/map/camera';
 import { getLocatedPlaces, type LocatedPlace } from '../../domain/map/features';
 import { findPressedPlaces, type FeaturePress } from '../../domain/map/pressedPlaces';
-import { filterEntries } from '../../domain/placeFilter';
 import { useStores } from '../../hooks/useAppStore';
+import { useRevealPlace } from '../../hooks/useRevealPlace';
 import type { TabParams } from '../../types/routes';
 import type { MapCameraControls } from './useMapCamera';
 
@@ -25,6 +25,7 @@ export function useMapSelection(
   request: TabParams['Map'],
 ): MapSelection {
   const stores = useStores();
+  const revealPlace = useRevealPlace();
   // The user's choice holds until the next request.
   const [choice, setChoice] = useState({ request, placeId: request?.placeId });
   const selectedId = request && request !== choice.request ? request.placeId : choice.placeId;
@@ -49,8 +50,7 @@ export function useMapSelection(
   const showRequestedPlace = useEffectEvent((placeId: string) => {
     const entry = stores.places.getState().entriesById.get(placeId);
     if (!entry) return;
-    const { filter, clearFilter } = stores.filter.getState();
-    if (filterEntries([entry], filter).length === 0) clearFilter();
+    revealPlace(placeId);
     fitTargets(getLocatedPlaces([entry]));
   });
   useEffect(() => {
