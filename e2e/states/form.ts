@@ -70,6 +70,19 @@ export const states: ScreenState[] = [
     getSubject: (page) => getHeading(page, 'Edit place'),
   },
   {
+    name: 'edit-deleted',
+    appOptions: { seed: 'sample' },
+    async setUp(page) {
+      await editPlace(page, 'Livraria Lello');
+      await getHeading(page, 'Edit place').waitFor();
+      await page.evaluate(() => {
+        const { services, stores } = window.someplace;
+        return services.placeService.deletePlaces([...stores.places.getState().entriesById.keys()]);
+      });
+    },
+    getSubject: (page) => getAlert(page, 'This place has been deleted'),
+  },
+  {
     name: 'country-picker',
     async setUp(page) {
       await openManualTab(page);
