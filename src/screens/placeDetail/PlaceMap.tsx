@@ -22,7 +22,7 @@ export function PlaceMap({ place }: { place: Place }): ReactNode {
         <ListRow
           icon="map-outline"
           title="Add a pin"
-          subtitle="This place isn’t on your map yet"
+          subtitle="Choose the spot yourself"
           onPress={() => navigation.navigate('PlaceForm', { placeId: place.id })}
         />
       )}
