@@ -19,6 +19,7 @@ export function persistFakeState(fakes: Fakes): void {
     'permission',
     'isPrecise',
     'areServicesEnabled',
+    'hasPlayServices',
     'position',
   ]);
   persistFields('network', fakes.network.state, ['isConnected']);

@@ -56,13 +56,13 @@ export function createFakeGeofencing(location: FakeLocation): FakeGeofencing {
   }
 
   function detectTransitions(): void {
-    const { position, areServicesEnabled, isPrecise } = location.state.getState();
+    const { position, areServicesEnabled, hasPlayServices, isPrecise } = location.state.getState();
     const { boundaryExitLagM, isDroppingEvents } = state.getState();
     if (!areServicesEnabled && monitors.length > 0) {
       monitors = [];
       if (!isDroppingEvents) void deliverEvent({ type: 'error' });
     }
-    if (!hasPermission() || !isPrecise) return;
+    if (!hasPlayServices || !hasPermission() || !isPrecise) return;
 
     for (const monitor of monitors) {
       const { region } = monitor;
@@ -80,6 +80,7 @@ export function createFakeGeofencing(location: FakeLocation): FakeGeofencing {
     state,
     deliverEvent,
     unregisterRegions,
+    isSupported: async () => location.state.getState().hasPlayServices,
     hasBackgroundPermission: async () => hasPermission(),
     getRegions: async () => state.getState().regions,
 

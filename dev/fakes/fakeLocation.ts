@@ -10,6 +10,8 @@ const INITIAL_POSITION: Coordinates = { lat: 38.7139, lng: -9.1334 };
 interface FakeLocationState extends FakePermissionState {
   isPrecise: boolean;
   areServicesEnabled: boolean;
+  /** While false, there is no position and geofence registration fails silently. */
+  hasPlayServices: boolean;
   /** While false, `getCurrentPosition` never settles. */
   hasSignal: boolean;
   /** The true position of the device. */
@@ -29,6 +31,7 @@ export function createFakeLocation(clock: Clock): FakeLocation {
     ...INITIAL_PERMISSION_STATE,
     isPrecise: true,
     areServicesEnabled: true,
+    hasPlayServices: true,
     hasSignal: true,
     position: INITIAL_POSITION,
     accuracyM: 0,
@@ -64,8 +67,10 @@ export function createFakeLocation(clock: Clock): FakeLocation {
 
     async getCurrentPosition() {
       assertPermission();
-      const { areServicesEnabled, hasSignal, position, accuracyM } = state.getState();
+      const { areServicesEnabled, hasPlayServices, hasSignal, position, accuracyM } =
+        state.getState();
       if (!areServicesEnabled) throw new Error('Location services are disabled');
+      if (!hasPlayServices) throw new Error('LocationServices.API is not available on this device');
       if (!hasSignal) return new Promise<never>(() => undefined);
       const lastFix = { position: { ...position, accuracyM }, timeMs: clock.now().getTime() };
       state.setState({ lastFix });

@@ -102,6 +102,11 @@ export function LocationControls({ preview }: { preview: Preview }): ReactNode {
           field="areServicesEnabled"
         />
         <PanelCheckbox label="Position signal" store={location.state} field="hasSignal" />
+        <PanelCheckbox
+          label="Google Play services"
+          store={location.state}
+          field="hasPlayServices"
+        />
       </PanelSection>
       <PanelSection title="Location and notification permissions">
         <PermissionControls label="Notifications" store={notifications.state} />

@@ -35,6 +35,16 @@ export const states: ScreenState[] = [
     getSubject: (page) => getAlert(page, 'Reminders need background location'),
   },
   {
+    name: 'unsupported',
+    async setUp(page) {
+      await page.evaluate(() =>
+        window.someplace.fakes.location.state.setState({ hasPlayServices: false }),
+      );
+      await enableReminders(page);
+    },
+    getSubject: (page) => getAlert(page, 'Reminders need Google Play services'),
+  },
+  {
     name: 'list',
     appOptions: { seed: 'sample' },
     async setUp(page) {

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import { geofencing } from './geofencing';
 
@@ -15,6 +16,7 @@ jest.mock('expo-task-manager', () => ({
   isTaskRegisteredAsync: jest.fn(),
   unregisterTaskAsync: jest.fn(),
 }));
+jest.mock('./playServices', () => ({ hasPlayServices: async () => false }));
 
 const { Enter, Exit } = Location.GeofencingEventType;
 const { Inside, Outside, Unknown } = Location.GeofencingRegionState;
@@ -50,6 +52,10 @@ test('the task forwards an error, which has no data', async () => {
   const error = { code: 1000, message: 'Geofencing not available.' };
 
   expect(await collectEvents({ data: null, error })).toEqual([{ type: 'error' }]);
+});
+
+test('only Android needs Play services', async () => {
+  expect(await geofencing.isSupported()).toBe(Platform.OS === 'ios');
 });
 
 test('hasBackgroundPermission reads the permission without a prompt', async () => {

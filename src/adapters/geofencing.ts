@@ -1,8 +1,10 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import type { GeofenceRegion } from '../domain/geofence';
 import type { Geofencing } from '../types/reminders';
+import { hasPlayServices } from './playServices';
 
 // The system stores this name with the registration, so a new name orphans existing regions.
 const TASK_NAME = 'reminder-geofence';
@@ -23,6 +25,7 @@ export const geofencing: Geofencing = {
     });
   },
 
+  isSupported: async () => Platform.OS !== 'android' || hasPlayServices(),
   hasBackgroundPermission: async () => (await Location.getBackgroundPermissionsAsync()).granted,
 
   async requestBackgroundPermission() {

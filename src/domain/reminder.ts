@@ -3,5 +3,5 @@ export type ReminderRequirement =
 
 /** `Settings.remindersEnabled` is the user's choice; this is whether reminders can fire. */
 export type ReminderStatus =
-  | { state: 'off' | 'starting' | 'on' | 'awaitingPosition' | 'failed' }
+  | { state: 'off' | 'starting' | 'on' | 'awaitingPosition' | 'failed' | 'unsupported' }
   | { state: 'blocked'; missingRequirements: ReminderRequirement[] };

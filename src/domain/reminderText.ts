@@ -30,6 +30,7 @@ export function describeReminderStatus({ state }: ReminderStatus, reminderCount:
       return 'Paused';
     case 'blocked':
     case 'failed':
+    case 'unsupported':
       return 'Off';
   }
 }

@@ -7,6 +7,8 @@ export type GeofenceEvent = { type: 'enter' | 'exit'; region: GeofenceRegion } |
 export interface Geofencing {
   /** Call it at module scope of the entry point: an event for an undefined task unregisters it. */
   defineTask(handleEvent: (event: GeofenceEvent) => Promise<void>): void;
+  /** False on Android without Google Play services. Requires the foreground permission. */
+  isSupported(): Promise<boolean>;
   hasBackgroundPermission(): Promise<boolean>;
   /** Requires the foreground permission. */
   requestBackgroundPermission(): Promise<void>;

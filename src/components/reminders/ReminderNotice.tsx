@@ -27,6 +27,16 @@ export function ReminderNotice(): ReactNode {
           secondaryAction={cancelAction}
         />
       );
+    case 'unsupported':
+      return (
+        <RowNotice
+          tone="warning"
+          title="Reminders need Google Play services"
+          message="They’re missing or turned off, so this phone can’t tell when you’re near a place."
+          action={retryAction}
+          secondaryAction={cancelAction}
+        />
+      );
     case 'failed':
       return (
         <RowNotice

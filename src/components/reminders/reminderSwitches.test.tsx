@@ -104,6 +104,16 @@ describe('turning on the master switch', () => {
     expect(screen.queryByText(BLOCKED_TITLE)).toBeNull();
   });
 
+  test('without Play services, it stays off and says why', async () => {
+    grantReminderPermissions(device);
+    device.location.state.setState({ hasPlayServices: false });
+
+    await pressControl('switch', MASTER_SWITCH);
+
+    expect(getSwitch(MASTER_SWITCH)).not.toBeChecked();
+    expect(screen.getByText('Reminders need Google Play services')).toBeOnTheScreen();
+  });
+
   test('a failed write is reported and leaves it off', async () => {
     grantReminderPermissions(device);
     device.sqlite.failStatements(/INTO settings/);

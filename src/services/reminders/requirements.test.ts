@@ -46,6 +46,27 @@ describe('enabling reminders', () => {
     expect(context.getRegionIds()).toEqual([]);
   });
 
+  describe('without Play services', () => {
+    beforeEach(async () => {
+      await context.setLocationState({ hasPlayServices: false });
+      await context.enableReminders();
+    });
+
+    test('a change to a place keeps the status unsupported', async () => {
+      await context.saveRecords([createReminderPlace()]);
+
+      expect(context.getStatus()).toEqual({ state: 'unsupported' });
+    });
+
+    test('installing them completes the setup on the next foreground', async () => {
+      await context.setLocationState({ hasPlayServices: true });
+
+      await context.foregroundApp();
+
+      expect(context.getRegionIds()).toEqual([PLACE.id]);
+    });
+  });
+
   describe('after a refusal', () => {
     beforeEach(async () => {
       context.geofencing.state.setState({ promptAnswer: 'denied' });

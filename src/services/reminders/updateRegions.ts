@@ -96,6 +96,9 @@ export async function updateRegions(
     return { state: 'blocked', missingRequirements };
   }
 
+  // An unsupported phone accepts a registration without an error, and then sends no event.
+  if (!(await geofencing.isSupported())) return { state: 'unsupported' };
+
   const candidates = (await placeRepository.getPlacesWithReminder()).filter(isReminderCandidate);
   if (candidates.length <= MAX_REGION_COUNT) {
     await replaceRegions(geofencing, selectGeofenceRegions(candidates, null), request);
