@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
 import { DAY_MS, MINUTE_MS } from '../../src/constants/time';
-import { formatCoordinates, formatCount } from '../../src/domain/format';
+import { formatCoordinates, formatCount } from '../../src/domain/formatting/format';
 import { METERS_PER_LATITUDE_DEGREE } from '../../src/domain/geo';
 import { isReminderCandidate } from '../../src/domain/geofence';
 import type { FakePermissionState } from '../fakes/fakePermission';

@@ -6,8 +6,8 @@ import { getTintColor } from '../domain/theme';
 import { useIsStackedLayout } from '../hooks/useIsStackedLayout';
 import { createStylesHook } from '../hooks/useTheme';
 import { AppText } from './AppText';
-import { Card } from './Card';
 import { Icon } from './Icon';
+import { Card } from './layout/Card';
 
 interface FileCardProps {
   /** What the file holds, for example "24 places". */

@@ -1,8 +1,8 @@
 import { find as findLinks } from 'linkifyjs';
 
-import { hasCoordinateSyntax, parseCoordinatePair } from './coordinateText';
 import type { Coordinates } from './geo';
-import { parseMapLink } from './mapLink';
+import { hasCoordinateSyntax, parseCoordinatePair } from './links/coordinateText';
+import { parseMapLink } from './links/mapLink';
 import { sanitizeLine } from './text';
 
 // To the end of the line, because apps leave the spaces in a label unescaped.

@@ -1,4 +1,4 @@
-import { formatDistance } from '../domain/format';
+import { formatDistance } from '../domain/formatting/format';
 import { getOptionalDistanceM, type OptionalCoordinates } from '../domain/geo';
 import { useAppStore } from './useAppStore';
 import { useServices } from './useServices';

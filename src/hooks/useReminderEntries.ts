@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 
+import type { PlaceEntry } from '../domain/list/placeIndex';
 import { hasActiveReminder } from '../domain/place';
-import type { PlaceEntry } from '../domain/placeIndex';
 import { useAppStore } from './useAppStore';
 
 /** Returns the places with an active reminder. A change to another place causes no render. */

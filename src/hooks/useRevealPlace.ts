@@ -1,4 +1,4 @@
-import { filterEntries } from '../domain/placeFilter';
+import { filterEntries } from '../domain/list/placeFilter';
 import { useStores } from './useAppStore';
 
 /** Returns a function that clears the shared filter if it excludes the place with `placeId`. */

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Category } from '../constants/categories';
-import { DEFAULT_PLACE_FILTER, type PlaceFilter } from '../domain/placeFilter';
-import type { SortOrder } from '../domain/placeList';
+import { DEFAULT_PLACE_FILTER, type PlaceFilter } from '../domain/list/placeFilter';
+import type { SortOrder } from '../domain/list/placeList';
 
 export interface FilterState {
   /** Shared by the list and the map. */

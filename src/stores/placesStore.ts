@@ -1,14 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PlaceRepository } from '../database/placeRepository';
-import type { PlaceRecord } from '../domain/place';
 import {
   EMPTY_PLACE_INDEX,
   getSearchText,
   updatePlaceIndex,
   type PlaceEntry,
   type PlaceIndex,
-} from '../domain/placeIndex';
+} from '../domain/list/placeIndex';
+import type { PlaceRecord } from '../domain/place';
 import type { Clock } from '../types/system';
 
 export const SEARCH_TEXT_BATCH_SIZE = 250;

@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '../domain/emitter';
-import type { UnitSystem } from '../domain/format';
+import type { UnitSystem } from '../domain/formatting/format';
 import type { ThemePreference } from '../domain/settings';
 
 export type CancelTimer = () => void;

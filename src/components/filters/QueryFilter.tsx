@@ -3,7 +3,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
-import { SearchField } from '../SearchField';
+import { SearchField } from '../inputs/SearchField';
 
 // The window width that the long placeholder needs at 100% text size.
 const LONG_PLACEHOLDER_MIN_WIDTH = 340;

@@ -7,7 +7,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
-import { ButtonRow } from '../ButtonRow';
+import { ButtonRow } from '../layout/ButtonRow';
 import { Overlay } from './Overlay';
 
 interface DialogProps {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { PhotoSource } from '../../types/photos';
-import { RowGroup } from '../Card';
-import { ListRow } from '../ListRow';
+import { RowGroup } from '../layout/Card';
 import { Sheet } from '../overlays/Sheet';
+import { ListRow } from '../rows/ListRow';
 import { PHOTO_SOURCES } from './photoSources';
 
 interface PhotoSourceSheetProps {

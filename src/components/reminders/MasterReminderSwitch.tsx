@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
+import { describeReminderStatus } from '../../domain/formatting/reminderText';
 import type { ReminderStatus } from '../../domain/reminder';
-import { describeReminderStatus } from '../../domain/reminderText';
 import { reportFailure } from '../../hooks/toast';
 import { useReminderActions } from '../../hooks/useReminderActions';
 import { useReminderEntries } from '../../hooks/useReminderEntries';
 import { useReminderStatus } from '../../hooks/useReminderStatus';
 import { useServices } from '../../hooks/useServices';
-import { SwitchRow } from '../SwitchRow';
+import { SwitchRow } from '../rows/SwitchRow';
 import { ReminderNotice } from './ReminderNotice';
 import { ReminderSetupSheet } from './ReminderSetupSheet';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useReminderStatus } from '../../hooks/useReminderStatus';
-import { SwitchRow } from '../SwitchRow';
+import { SwitchRow } from '../rows/SwitchRow';
 import { ReminderNotice } from './ReminderNotice';
 import { ReminderSetupSheet } from './ReminderSetupSheet';
 import { RowNotice } from './RowNotice';

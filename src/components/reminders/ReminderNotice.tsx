@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { describeMissingRequirements } from '../../domain/reminderText';
+import { describeMissingRequirements } from '../../domain/formatting/reminderText';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { useReminderActions } from '../../hooks/useReminderActions';

@@ -4,10 +4,10 @@ import { Platform } from 'react-native';
 import { useReminderActions } from '../../hooks/useReminderActions';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
-import { RowGroup } from '../Card';
-import { ListRow } from '../ListRow';
+import { ButtonRow } from '../layout/ButtonRow';
+import { RowGroup } from '../layout/Card';
 import { Sheet } from '../overlays/Sheet';
+import { ListRow } from '../rows/ListRow';
 
 const BACKGROUND_OPTION_LABEL = Platform.OS === 'android' ? 'Allow all the time' : 'Always Allow';
 

@@ -5,7 +5,7 @@ import { SPACING } from '../../constants/layout';
 import { useTheme } from '../../hooks/useTheme';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
-import { SearchField } from '../SearchField';
+import { SearchField } from '../inputs/SearchField';
 
 interface GeocoderFieldProps {
   query: string;

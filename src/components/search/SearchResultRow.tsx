@@ -11,8 +11,8 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
-import { CategoryLine } from '../CategoryLine';
-import { CategoryTile } from '../CategoryTile';
+import { CategoryLine } from '../places/CategoryLine';
+import { CategoryTile } from '../places/CategoryTile';
 import { Touchable } from '../Touchable';
 
 interface SearchResultRowProps {

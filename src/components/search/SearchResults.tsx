@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
-import { formatCount } from '../../domain/format';
+import { formatCount } from '../../domain/formatting/format';
 import type { SearchResult } from '../../domain/searchResult';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { PlaceSearch } from '../../hooks/usePlaceSearch';
 import { AppText } from '../AppText';
-import { RowGroup } from '../Card';
+import { RowGroup } from '../layout/Card';
 import { Spinner } from '../Spinner';
 import { StatusView } from '../StatusView';
 import { SearchResultRow } from './SearchResultRow';

@@ -1,4 +1,4 @@
-import { formatCount } from '../format';
+import { formatCount } from '../formatting/format';
 
 /** Returns, for example, "24 places and 8 photos", "24 places" or "1 photo". */
 export function formatContents(counts: { placeCount: number; photoCount: number }): string {

@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate';
 
 import type { ByteSource } from '../byteSource';
-import { BYTES_PER_MB } from '../fileSize';
+import { BYTES_PER_MB } from '../formatting/fileSize';
 import type { Photo } from '../photo';
 import type { PlaceRecord } from '../place';
 import { parsePhotoEntry, parsePlaceEntry } from '../sync/fileEntries';

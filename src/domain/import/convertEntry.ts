@@ -1,10 +1,10 @@
 import { NAME_MAX_LENGTH } from '../../constants/limits';
-import { validateCoordinates } from '../coordinateText';
 import { findCountry } from '../country';
 import { lookUpCountryCode } from '../countryLookup';
-import { formatCoordinates } from '../format';
+import { formatCoordinates } from '../formatting/format';
 import { hasCoordinates, type Coordinates } from '../geo';
-import { parseMapLink } from '../mapLink';
+import { validateCoordinates } from '../links/coordinateText';
+import { parseMapLink } from '../links/mapLink';
 import { DEFAULT_PLACE_FIELDS, normalizePlaceFields } from '../place';
 import { sanitizeLine, truncateText } from '../text';
 import { inferCategory } from './categoryHints';

@@ -1,6 +1,6 @@
 import { UserFacingError } from '../errors';
-import { BYTES_PER_MB } from '../fileSize';
-import { formatInteger } from '../format';
+import { BYTES_PER_MB } from '../formatting/fileSize';
+import { formatInteger } from '../formatting/format';
 
 const MAX_PLACE_COUNT = 50_000;
 /** Applies to the place files after unpacking. */

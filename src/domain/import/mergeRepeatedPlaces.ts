@@ -1,5 +1,5 @@
 import { NOTE_MAX_LENGTH } from '../../constants/limits';
-import { formatCoordinates } from '../format';
+import { formatCoordinates } from '../formatting/format';
 import { hasCoordinates } from '../geo';
 import { getTextIdentity } from './externalIds';
 import type { ImportedPlace, ParsedImport, SkippedEntry } from './types';

@@ -1,15 +1,15 @@
 import Papa from 'papaparse';
 
-import { parseDegrees } from '../coordinateText';
 import { findCountry } from '../country';
 import { hasCoordinates, type Coordinates } from '../geo';
+import { parseDegrees } from '../links/coordinateText';
+import { parseMapLink } from '../links/mapLink';
 import { parseLocationText } from '../locationText';
-import { parseMapLink } from '../mapLink';
 import { inferCategory } from './categoryHints';
 import { findCsvHeader, type CsvField, type CsvHeader } from './csvHeader';
+import { parseGooglePlaceId } from './externalIds';
 import { parseBoolean } from './featureProperties';
 import { getBaseName } from './fileNames';
-import { parseGooglePlaceId } from './externalIds';
 import { checkPlaceCount, ImportError } from './importError';
 import { formatTags, joinLines } from './noteText';
 import type { FileEntry } from './types';

@@ -1,5 +1,5 @@
-import { parseDegrees } from '../coordinateText';
 import type { Coordinates } from '../geo';
+import { parseDegrees } from '../links/coordinateText';
 import { readExportedPlace } from './exportedPlace';
 import {
   convertToText,

@@ -1,7 +1,7 @@
 import { gpx, kml } from '@tmcw/togeojson';
 
 import type { Category } from '../../constants/categories';
-import { parseDegrees } from '../coordinateText';
+import { parseDegrees } from '../links/coordinateText';
 import { checkPlaceCount, ImportError } from './importError';
 import { readFeature } from './readFeature';
 import type { FileEntry } from './types';

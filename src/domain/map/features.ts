@@ -2,8 +2,8 @@ import type { Feature, FeatureCollection, GeoJsonProperties, Position } from 'ge
 
 import type { MapImageName } from '../../constants/mapAssets';
 import { hasCoordinates, type Coordinates } from '../geo';
+import type { PlaceEntry } from '../list/placeIndex';
 import type { Place } from '../place';
-import type { PlaceEntry } from '../placeIndex';
 import {
   getMetersPerPoint,
   getWorldSize,

@@ -1,4 +1,9 @@
-import { formatInteger, METERS_PER_FOOT, METERS_PER_MILE, type UnitSystem } from '../format';
+import {
+  formatInteger,
+  METERS_PER_FOOT,
+  METERS_PER_MILE,
+  type UnitSystem,
+} from '../formatting/format';
 import type { MapCamera } from './camera';
 import { getMetersPerPoint } from './mercator';
 

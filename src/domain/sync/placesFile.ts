@@ -1,4 +1,4 @@
-import { BYTES_PER_MB } from '../fileSize';
+import { BYTES_PER_MB } from '../formatting/fileSize';
 import { compareStrings } from '../text';
 import { getEntryFields, getEntryId } from './fileEntries';
 

@@ -1,4 +1,4 @@
-import { formatInteger } from '../format';
+import { formatInteger } from '../formatting/format';
 import type { SyncErrorCode } from './syncError';
 
 export type PhotoPhase = 'uploadingPhotos' | 'downloadingPhotos' | 'deletingPhotos';

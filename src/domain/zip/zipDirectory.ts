@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate';
 
 import type { ByteSource } from '../byteSource';
-import { BYTES_PER_MB } from '../fileSize';
+import { BYTES_PER_MB } from '../formatting/fileSize';
 
 // The record layouts are in sections 4.3 and 4.5 of PKWARE's APPNOTE.TXT.
 const END_RECORD = { signature: 0x06054b50, size: 22 };

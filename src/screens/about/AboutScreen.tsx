@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
-import { RowGroup } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { ScreenContent } from '../../components/ScreenContent';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { Section } from '../../components/Section';
+import { RowGroup } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenContent } from '../../components/layout/ScreenContent';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { Section } from '../../components/layout/Section';
+import { ListRow } from '../../components/rows/ListRow';
 import { CREDITS } from '../../constants/credits';
 import { SPACING } from '../../constants/layout';
 import { useAppNavigation } from '../../hooks/useAppNavigation';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Icon } from '../../components/Icon';
-import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { ListRow, type ListRowProps } from '../../components/rows/ListRow';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 
 interface LinkRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle'> {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { ListRow, type ListRowProps } from '../../components/rows/ListRow';
 
 interface ExportRowProps extends ListRowProps {
   /** Disables the row and replaces its subtitle. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { RowGroup } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
-import { Section } from '../../components/Section';
+import { RowGroup } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
 import {
   countOmittedPlaces,
   EXPORT_FORMATS,

@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Card } from '../../components/layout/Card';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/overlays/Sheet';
-import { PhotoProgress } from '../../components/PhotoProgress';
+import { PhotoProgress } from '../../components/photos/PhotoProgress';
 import { describeError } from '../../domain/errors';
 import { ExportedFile } from './ExportedFile';
 import { useExportFile, type ExportTarget } from './useExportFile';

@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { FileCard } from '../../components/FileCard';
+import { ButtonRow } from '../../components/layout/ButtonRow';
 import { Notice } from '../../components/Notice';
 import { formatContents } from '../../domain/backup/formatContents';
 import { describeError } from '../../domain/errors';
-import { formatFileSize } from '../../domain/fileSize';
-import { formatCount } from '../../domain/format';
+import { formatFileSize } from '../../domain/formatting/fileSize';
+import { formatCount } from '../../domain/formatting/format';
 import { showToast } from '../../hooks/toast';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';

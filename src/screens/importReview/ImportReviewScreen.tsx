@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 
-import { Screen } from '../../components/Screen';
-import { ScreenContent } from '../../components/ScreenContent';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenContent } from '../../components/layout/ScreenContent';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Spinner } from '../../components/Spinner';
 import { StatusView } from '../../components/StatusView';
 import { UnreadableFile } from '../../components/UnreadableFile';

@@ -1,9 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { ScreenContent } from '../../components/ScreenContent';
+import { ScreenContent } from '../../components/layout/ScreenContent';
 import { StatusView } from '../../components/StatusView';
-import { formatCount } from '../../domain/format';
+import { formatCount } from '../../domain/formatting/format';
 import { reportFailure, showToast } from '../../hooks/toast';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';

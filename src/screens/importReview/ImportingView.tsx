@@ -1,10 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { ScreenContent } from '../../components/layout/ScreenContent';
 import { ProgressBar } from '../../components/ProgressBar';
-import { ScreenContent } from '../../components/ScreenContent';
 import { StatusView } from '../../components/StatusView';
-import { formatCount } from '../../domain/format';
+import { formatCount } from '../../domain/formatting/format';
 
 interface ImportingViewProps {
   placeCount: number;

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
-import { RowGroup } from '../../components/Card';
-import { CountRow } from '../../components/CountRow';
-import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
 import { Sheet } from '../../components/overlays/Sheet';
-import { Section } from '../../components/Section';
-import { formatInteger } from '../../domain/format';
+import { CountRow } from '../../components/rows/CountRow';
+import { ListRow } from '../../components/rows/ListRow';
+import { formatInteger } from '../../domain/formatting/format';
 import type { ReviewGroup } from './reviewGroups';
 
 function GroupSheet({ group, onClose }: { group: ReviewGroup; onClose: () => void }): ReactNode {

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { CategoryPicker } from '../../components/CategoryPicker';
 import { FileCard } from '../../components/FileCard';
+import { ScreenContent } from '../../components/layout/ScreenContent';
+import { ScreenFooter } from '../../components/layout/ScreenFooter';
+import { Section } from '../../components/layout/Section';
 import { Notice } from '../../components/Notice';
-import { ScreenContent } from '../../components/ScreenContent';
-import { ScreenFooter } from '../../components/ScreenFooter';
-import { Section } from '../../components/Section';
+import { CategoryPicker } from '../../components/places/CategoryPicker';
 import { DEFAULT_CATEGORY } from '../../constants/categories';
 import { describeError } from '../../domain/errors';
-import { formatCount } from '../../domain/format';
+import { formatCount } from '../../domain/formatting/format';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useStartImport } from '../../hooks/useStartImport';

@@ -2,9 +2,9 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 
+import { Screen } from '../../components/layout/Screen';
 import { MapCanvas } from '../../components/map/MapCanvas';
-import { Screen } from '../../components/Screen';
-import { formatCount } from '../../domain/format';
+import { formatCount } from '../../domain/formatting/format';
 import type { Coordinates } from '../../domain/geo';
 import { hasActiveReminder } from '../../domain/place';
 import { useAppNavigation } from '../../hooks/useAppNavigation';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { ListRow } from '../../components/ListRow';
 import { BasemapNotice } from '../../components/map/BasemapNotice';
 import { MapCard } from '../../components/map/MapCard';
 import { MapNotice } from '../../components/map/MapNotice';
-import { formatCount, formatInteger } from '../../domain/format';
+import { ListRow } from '../../components/rows/ListRow';
+import { formatCount, formatInteger } from '../../domain/formatting/format';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useIsMapCompact } from '../../hooks/useMapViewport';

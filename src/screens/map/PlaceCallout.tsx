@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Chevron } from '../../components/Chevron';
 import { IconButton } from '../../components/IconButton';
 import { MapCard } from '../../components/map/MapCard';
-import { PlaceRow } from '../../components/PlaceRow';
+import { PlaceRow } from '../../components/places/PlaceRow';
+import { Chevron } from '../../components/rows/Chevron';
 import { BORDER_WIDTH, SPACING } from '../../constants/layout';
 import type { LocatedPlace } from '../../domain/map/features';
 import { useAnnouncement } from '../../hooks/useAnnouncement';

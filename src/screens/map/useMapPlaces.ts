@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo } from 'react';
 
+import { filterEntries, type PlaceFilter } from '../../domain/list/placeFilter';
 import { getLocatedPlaces, type LocatedPlace } from '../../domain/map/features';
-import { filterEntries, type PlaceFilter } from '../../domain/placeFilter';
 import { useFocusedStore } from '../../hooks/useFocusedStore';
 
 export interface MapPlaces {

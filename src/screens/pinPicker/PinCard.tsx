@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { IconButton } from '../../components/IconButton';
+import { ButtonRow } from '../../components/layout/ButtonRow';
 import { BasemapNotice } from '../../components/map/BasemapNotice';
 import { MapCard } from '../../components/map/MapCard';
 import { MapNotice } from '../../components/map/MapNotice';
 import { SPACING } from '../../constants/layout';
-import { formatCoordinates } from '../../domain/format';
+import { formatCoordinates } from '../../domain/formatting/format';
 import type { Coordinates } from '../../domain/geo';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useIsMapCompact } from '../../hooks/useMapViewport';

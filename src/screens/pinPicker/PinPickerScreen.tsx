@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { LocateButton } from '../../components/map/LocateButton';
 import { MapCanvas } from '../../components/map/MapCanvas';
 import { MapControls } from '../../components/map/MapControls';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { MAP_ZOOM } from '../../constants/map';
 import type { Coordinates } from '../../domain/geo';
 import { getFittingCamera } from '../../domain/map/camera';

@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { ScreenContent } from '../../components/ScreenContent';
+import { ScreenContent } from '../../components/layout/ScreenContent';
 import { GeocoderField } from '../../components/search/GeocoderField';
 import { SearchResults } from '../../components/search/SearchResults';
 import { CONTENT_COLUMN, SCREEN_MARGIN, SPACING } from '../../constants/layout';
 import { MAP_ZOOM } from '../../constants/map';
 import { hasCoordinates, type Coordinates } from '../../domain/geo';
+import { readPastedLocation, type PastedLocation } from '../../domain/links/pastedLocation';
 import { getSearchBias } from '../../domain/map/camera';
-import { readPastedLocation, type PastedLocation } from '../../domain/pastedLocation';
 import { showErrorToast } from '../../hooks/toast';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { useTheme } from '../../hooks/useTheme';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { formatCoordinates } from '../../domain/format';
+import { ListRow } from '../../components/rows/ListRow';
+import { formatCoordinates } from '../../domain/formatting/format';
 import { hasCoordinates } from '../../domain/geo';
 import type { Place } from '../../domain/place';
 import { reportFailure, showToast } from '../../hooks/toast';

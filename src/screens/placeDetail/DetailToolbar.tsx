@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
 import { CONTENT_COLUMN, SHADOWS, SIZES, SPACING } from '../../constants/layout';
+import { buildShareText } from '../../domain/links/placeLinks';
 import type { Place } from '../../domain/place';
-import { buildShareText } from '../../domain/placeLinks';
 import { reportFailure } from '../../hooks/toast';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/rows/ListRow';
 import type { Place } from '../../domain/place';
 import { useFindLocation } from '../../hooks/useFindLocation';
 

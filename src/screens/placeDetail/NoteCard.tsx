@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { splitNoteLinks } from '../../domain/noteLinks';
+import { Card } from '../../components/layout/Card';
+import { splitNoteLinks } from '../../domain/links/noteLinks';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 
 export function NoteCard({ note }: { note: string }): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { RowGroup } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/layout/Card';
+import { ListRow } from '../../components/rows/ListRow';
+import { formatDate } from '../../domain/formatting/timeFormat';
 import { hasCoordinates } from '../../domain/geo';
 import type { Place } from '../../domain/place';
-import { formatDate } from '../../domain/timeFormat';
 import { useServices } from '../../hooks/useServices';
 import { AddressRow } from './AddressRow';
 import { FindLocationRow } from './FindLocationRow';

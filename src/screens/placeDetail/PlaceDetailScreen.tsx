@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { PlaceNotFound } from '../../components/PlaceNotFound';
+import { PlaceNotFound } from '../../components/places/PlaceNotFound';
 import type { Place } from '../../domain/place';
 import { usePlace } from '../../hooks/usePlace';
 import { usePlaceActions } from '../../hooks/usePlaceActions';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { RowGroup } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/layout/Card';
 import { MiniMap } from '../../components/map/MiniMap';
+import { ListRow } from '../../components/rows/ListRow';
 import { hasCoordinates } from '../../domain/geo';
 import type { Place } from '../../domain/place';
 import { useAppNavigation } from '../../hooks/useAppNavigation';

@@ -3,13 +3,13 @@ import { Platform, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { CategoryLine } from '../../components/CategoryLine';
+import { ButtonRow } from '../../components/layout/ButtonRow';
+import { CategoryLine } from '../../components/places/CategoryLine';
 import { SPACING } from '../../constants/layout';
 import type { TextVariant } from '../../constants/typography';
 import { formatCountry, getCountry } from '../../domain/country';
+import { buildMapsUrl } from '../../domain/links/placeLinks';
 import type { Place } from '../../domain/place';
-import { buildMapsUrl } from '../../domain/placeLinks';
 import { useDistanceLabel } from '../../hooks/useDistanceLabel';
 import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import { useOpenUrl } from '../../hooks/useOpenUrl';

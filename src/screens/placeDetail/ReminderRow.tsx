@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { PlaceReminderSwitch } from '../../components/reminders/PlaceReminderSwitch';
-import { formatDistance } from '../../domain/format';
+import { formatDistance } from '../../domain/formatting/format';
 import { hasCoordinates } from '../../domain/geo';
 import { hasActiveReminder, type Place } from '../../domain/place';
 import { reportFailure } from '../../hooks/toast';

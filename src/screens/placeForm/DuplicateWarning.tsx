@@ -3,7 +3,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 
 import { Notice } from '../../components/Notice';
 import { isDuplicate } from '../../domain/duplicates';
-import { formatDistance } from '../../domain/format';
+import { formatDistance } from '../../domain/formatting/format';
 import { getCoordinates, getOptionalDistanceM } from '../../domain/geo';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStore } from '../../hooks/useAppStore';

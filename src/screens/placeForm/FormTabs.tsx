@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { Notice } from '../../components/Notice';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { PasteNotice } from './PasteNotice';
 import type { FormSearch, FormTab } from './useFormSearch';
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { RowGroup } from '../../components/Card';
-import { Section } from '../../components/Section';
-import { AddressField } from './AddressField';
-import { CategoryField } from './CategoryField';
-import { CoordinatesField } from './CoordinatesField';
-import { CountryField } from './CountryField';
-import { MyLocationRow } from './MyLocationRow';
-import { NameField } from './NameField';
-import { PinField } from './PinField';
+import { RowGroup } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
+import { AddressField } from './fields/AddressField';
+import { CategoryField } from './fields/CategoryField';
+import { CoordinatesField } from './fields/CoordinatesField';
+import { CountryField } from './fields/CountryField';
+import { MyLocationRow } from './fields/MyLocationRow';
+import { NameField } from './fields/NameField';
+import { PinField } from './fields/PinField';
 
 export function ManualTab(): ReactNode {
   return (

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import { Notice } from '../../components/Notice';
-import type { PastedLocation, PastedLocationKind } from '../../domain/pastedLocation';
+import type { PastedLocation, PastedLocationKind } from '../../domain/links/pastedLocation';
 
 const NOTICES: Record<PastedLocationKind, ComponentProps<typeof Notice>> = {
   located: {

@@ -1,20 +1,20 @@
 import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import { PlaceNotFound } from '../../components/PlaceNotFound';
-import { Screen } from '../../components/Screen';
-import { ScreenContent } from '../../components/ScreenContent';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenContent } from '../../components/layout/ScreenContent';
+import { PlaceNotFound } from '../../components/places/PlaceNotFound';
 import type { Place } from '../../domain/place';
 import { usePlace } from '../../hooks/usePlace';
 import type { PlaceFormParams, StackScreenProps } from '../../types/routes';
 import { DeletedPlaceNotice } from './DeletedPlaceNotice';
 import { DuplicateWarning } from './DuplicateWarning';
+import { NoteField } from './fields/NoteField';
+import { PhotoField } from './fields/PhotoField';
+import { ReminderField } from './fields/ReminderField';
 import { FormHeader } from './FormHeader';
 import { FormTabs } from './FormTabs';
 import { ManualTab } from './ManualTab';
-import { NoteField } from './NoteField';
-import { PhotoField } from './PhotoField';
-import { ReminderField } from './ReminderField';
 import { SearchTab } from './SearchTab';
 import { useFormPhoto } from './useFormPhoto';
 import { useFormSearch } from './useFormSearch';

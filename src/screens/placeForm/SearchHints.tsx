@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { RowGroup } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/layout/Card';
+import { ListRow } from '../../components/rows/ListRow';
 
 export function SearchHints(): ReactNode {
   return (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { GeocoderField } from '../../components/search/GeocoderField';
 import { SearchResults } from '../../components/search/SearchResults';
-import { CategoryField } from './CategoryField';
+import { CategoryField } from './fields/CategoryField';
 import { SavedLinkNotice } from './SavedLinkNotice';
 import { SearchHints } from './SearchHints';
 import { SelectedResult } from './SelectedResult';

@@ -3,13 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { RowGroup } from '../../components/Card';
-import { CategoryTile } from '../../components/CategoryTile';
-import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/layout/Card';
+import { CategoryTile } from '../../components/places/CategoryTile';
+import { ListRow } from '../../components/rows/ListRow';
 import { SIZES, SPACING } from '../../constants/layout';
 import { formatCountry, getCountry } from '../../domain/country';
+import { PinField } from './fields/PinField';
 import { usePlaceFormContext } from './formValues';
-import { PinField } from './PinField';
 
 export function SelectedResult({ onChange }: { onChange: () => void }): ReactNode {
   const { control } = usePlaceFormContext();

@@ -8,7 +8,7 @@ import {
   isPaste,
   readPastedLocation,
   type PastedLocation,
-} from '../../domain/pastedLocation';
+} from '../../domain/links/pastedLocation';
 import type { SearchResult } from '../../domain/searchResult';
 import { usePlaceSearch, type PlaceSearch } from '../../hooks/usePlaceSearch';
 import { useServices } from '../../hooks/useServices';

@@ -6,8 +6,8 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { CONTENT_COLUMN, SCREEN_MARGIN, SPACING } from '../../constants/layout';
 import { UNKNOWN_COUNTRY } from '../../domain/country';
-import { formatCount, formatInteger } from '../../domain/format';
-import type { SectionItem } from '../../domain/placeList';
+import { formatCount, formatInteger } from '../../domain/formatting/format';
+import type { SectionItem } from '../../domain/list/placeList';
 import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
-import { RowGroup } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/layout/Card';
 import { Sheet } from '../../components/overlays/Sheet';
+import { ListRow } from '../../components/rows/ListRow';
 import { formatCountry, UNKNOWN_COUNTRY } from '../../domain/country';
-import { formatCount, formatInteger } from '../../domain/format';
-import type { SectionItem } from '../../domain/placeList';
+import { formatCount, formatInteger } from '../../domain/formatting/format';
+import type { SectionItem } from '../../domain/list/placeList';
 
 interface CountrySheetProps {
   sections: SectionItem[];

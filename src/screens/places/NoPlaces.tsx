@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { ScreenContent } from '../../components/ScreenContent';
-import { ScreenTitle } from '../../components/ScreenTitle';
+import { ScreenContent } from '../../components/layout/ScreenContent';
+import { ScreenTitle } from '../../components/layout/ScreenTitle';
 import { StatusView } from '../../components/StatusView';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStartImport } from '../../hooks/useStartImport';

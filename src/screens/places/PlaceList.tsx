@@ -4,8 +4,8 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { ListCell } from '../../components/ListCell';
-import type { PlaceListItem, SectionItem } from '../../domain/placeList';
+import { ListCell } from '../../components/rows/ListCell';
+import type { PlaceListItem, SectionItem } from '../../domain/list/placeList';
 import { useStores } from '../../hooks/useAppStore';
 import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useTheme } from '../../hooks/useTheme';

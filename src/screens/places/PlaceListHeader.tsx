@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { CategoryFilter } from '../../components/filters/CategoryFilter';
 import { QueryFilter } from '../../components/filters/QueryFilter';
-import { ScreenTitle } from '../../components/ScreenTitle';
+import { ScreenTitle } from '../../components/layout/ScreenTitle';
 import { CONTENT_COLUMN, SCREEN_MARGIN, SPACING } from '../../constants/layout';
-import { formatCount, formatInteger } from '../../domain/format';
-import { countPlaces, type PlaceCounts } from '../../domain/placeList';
+import { formatCount, formatInteger } from '../../domain/formatting/format';
+import { countPlaces, type PlaceCounts } from '../../domain/list/placeList';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';

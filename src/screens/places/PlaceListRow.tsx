@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import type { AccessibilityActionEvent } from 'react-native';
 
-import { PlaceRow } from '../../components/PlaceRow';
-import { RowFrame } from '../../components/RowFrame';
-import { getNoteExcerpt } from '../../domain/noteExcerpt';
-import type { RowItem } from '../../domain/placeList';
-import { useAppStore } from '../../hooks/useAppStore';
+import { PlaceRow } from '../../components/places/PlaceRow';
+import { RowFrame } from '../../components/rows/RowFrame';
+import { getNoteExcerpt } from '../../domain/list/noteExcerpt';
+import type { RowItem } from '../../domain/list/placeList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppStore } from '../../hooks/useAppStore';
 import { usePlaceActions } from '../../hooks/usePlaceActions';
 import { SwipeableRow, type SwipeAction } from './SwipeableRow';
 

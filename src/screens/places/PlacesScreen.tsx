@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { AddButton } from './AddButton';

@@ -2,14 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { RowGroup } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
-import { OptionRow } from '../../components/OptionRow';
+import { RowGroup } from '../../components/layout/Card';
 import { Sheet } from '../../components/overlays/Sheet';
+import { OptionRow } from '../../components/rows/OptionRow';
 import { Spinner } from '../../components/Spinner';
 import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../constants/layout';
-import type { SortOrder } from '../../domain/placeList';
+import type { SortOrder } from '../../domain/list/placeList';
 import { useAppStore } from '../../hooks/useAppStore';
 import { usePositionRequest } from '../../hooks/usePositionRequest';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { SwitchIndicator } from '../../components/SwitchIndicator';
+import { SwitchIndicator } from '../../components/rows/SwitchIndicator';
 import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../constants/layout';
 import { useAppStore } from '../../hooks/useAppStore';

@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 
 import { generatePlaces } from '../../../dev/data/generatePlaces';
 import { renderApp } from '../../../test/support/renderApp';
-import * as placeRowModule from '../../components/PlaceRow';
+import * as placeRowModule from '../../components/places/PlaceRow';
 
 const renderRow = jest.spyOn(placeRowModule, 'PlaceRow');
 const places = generatePlaces(1000, 1).map((place) => ({ ...place, photoId: null }));

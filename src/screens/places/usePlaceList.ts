@@ -1,11 +1,11 @@
-import { filterEntries } from '../../domain/placeFilter';
-import type { PlaceEntry } from '../../domain/placeIndex';
+import { filterEntries } from '../../domain/list/placeFilter';
+import type { PlaceEntry } from '../../domain/list/placeIndex';
 import {
   buildPlaceList,
   createEntrySorter,
   type PlaceList,
   type SortEntries,
-} from '../../domain/placeList';
+} from '../../domain/list/placeList';
 import { useAppStore } from '../../hooks/useAppStore';
 
 // Each step is a hook of its own, so that the React Compiler memoizes it on its own inputs.

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { RowGroup } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { ScreenContent } from '../../components/ScreenContent';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { Section } from '../../components/Section';
+import { RowGroup } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenContent } from '../../components/layout/ScreenContent';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { Section } from '../../components/layout/Section';
+import { ListRow } from '../../components/rows/ListRow';
 import { StatusView } from '../../components/StatusView';
 import { PRIVACY_SECTIONS } from './privacyTopics';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { GroupedPlaceList } from '../../components/GroupedPlaceList';
-import type { PlaceEntry } from '../../domain/placeIndex';
-import { createEntrySorter } from '../../domain/placeList';
+import { GroupedPlaceList } from '../../components/places/GroupedPlaceList';
+import type { PlaceEntry } from '../../domain/list/placeIndex';
+import { createEntrySorter } from '../../domain/list/placeList';
 import { useAppStore } from '../../hooks/useAppStore';
 import { ReminderListHeader } from './ReminderListHeader';
 import { ReminderListRow } from './ReminderListRow';

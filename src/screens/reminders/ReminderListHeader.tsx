@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { RowGroup } from '../../components/Card';
+import { RowGroup } from '../../components/layout/Card';
 import { MasterReminderSwitch } from '../../components/reminders/MasterReminderSwitch';
 import { CONTENT_COLUMN, SCREEN_MARGIN, SIZES, SPACING } from '../../constants/layout';
 import { useAppStore } from '../../hooks/useAppStore';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { PlaceRow } from '../../components/PlaceRow';
-import { formatDistance } from '../../domain/format';
+import { PlaceRow } from '../../components/places/PlaceRow';
+import { formatDistance } from '../../domain/formatting/format';
+import { formatDayAndTime } from '../../domain/formatting/timeFormat';
 import type { Place } from '../../domain/place';
-import { formatDayAndTime } from '../../domain/timeFormat';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';

@@ -1,11 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { RowGroup } from '../../components/Card';
+import { RowGroup } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenContent } from '../../components/layout/ScreenContent';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { MasterReminderSwitch } from '../../components/reminders/MasterReminderSwitch';
-import { Screen } from '../../components/Screen';
-import { ScreenContent } from '../../components/ScreenContent';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { StatusView } from '../../components/StatusView';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStores } from '../../hooks/useAppStore';

@@ -4,7 +4,7 @@ import { FileCard } from '../../components/FileCard';
 import { formatContents } from '../../domain/backup/formatContents';
 import type { Backup } from '../../domain/backup/readBackup';
 import { summarizeBackup } from '../../domain/backup/restoreReview';
-import { formatDate } from '../../domain/timeFormat';
+import { formatDate } from '../../domain/formatting/timeFormat';
 import { useServices } from '../../hooks/useServices';
 
 interface BackupCardProps {

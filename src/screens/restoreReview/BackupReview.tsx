@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
+import { ScreenContent } from '../../components/layout/ScreenContent';
+import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { Notice } from '../../components/Notice';
-import { ScreenContent } from '../../components/ScreenContent';
-import { ScreenFooter } from '../../components/ScreenFooter';
 import { isDamagedPhotoError } from '../../domain/backup/backupError';
 import { countChangedPlaces } from '../../domain/backup/restorePlan';
 import { findRequiredPhotos } from '../../domain/backup/restoreReview';
 import { describeError } from '../../domain/errors';
-import { formatCount } from '../../domain/format';
+import { formatCount } from '../../domain/formatting/format';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStore } from '../../hooks/useAppStore';
 import type { RestoreReviewStep } from '../../stores/restoreStore';

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
-import { RowGroup } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { ListRow, type ListRowProps } from '../../components/ListRow';
-import { Section } from '../../components/Section';
+import { RowGroup } from '../../components/layout/Card';
+import { Section } from '../../components/layout/Section';
+import { ListRow, type ListRowProps } from '../../components/rows/ListRow';
 import { CATEGORY_ICONS } from '../../constants/categories';
-import { formatInteger } from '../../domain/format';
+import { formatInteger } from '../../domain/formatting/format';
 import type { Place } from '../../domain/place';
 
 const INITIAL_ROW_COUNT = 5;

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { StatusView } from '../../components/StatusView';
 import { formatContents } from '../../domain/backup/formatContents';
-import { formatCount } from '../../domain/format';
+import { formatCount } from '../../domain/formatting/format';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import { useShowAllPlaces } from '../../hooks/useShowAllPlaces';

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { RowGroup } from '../../components/Card';
-import { CountRow } from '../../components/CountRow';
+import { RowGroup } from '../../components/layout/Card';
+import { CountRow } from '../../components/rows/CountRow';
 import type { RequiredPhotos, RestoreReview } from '../../domain/backup/restoreReview';
 
 interface RestoreCountsProps {

@@ -2,10 +2,10 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { PhotoProgress } from '../../components/PhotoProgress';
-import { Screen } from '../../components/Screen';
-import { ScreenContent } from '../../components/ScreenContent';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenContent } from '../../components/layout/ScreenContent';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { PhotoProgress } from '../../components/photos/PhotoProgress';
 import { Spinner } from '../../components/Spinner';
 import { StatusView } from '../../components/StatusView';
 import { UnreadableFile } from '../../components/UnreadableFile';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { SwitchRow } from '../../components/SwitchRow';
-import { describeLockSetting, getUnlockMessage } from '../../domain/lockText';
+import { SwitchRow } from '../../components/rows/SwitchRow';
+import { describeLockSetting, getUnlockMessage } from '../../domain/formatting/lockText';
 import { reportFailure, showErrorToast } from '../../hooks/toast';
 import { useAppStore } from '../../hooks/useAppStore';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/rows/ListRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 export function RemindersRow(): ReactNode {

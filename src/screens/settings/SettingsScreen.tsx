@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { Card, RowGroup } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
+import { Card, RowGroup } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenContent } from '../../components/layout/ScreenContent';
+import { ScreenTitle } from '../../components/layout/ScreenTitle';
+import { Section } from '../../components/layout/Section';
 import { MasterReminderSwitch } from '../../components/reminders/MasterReminderSwitch';
-import { Screen } from '../../components/Screen';
-import { ScreenContent } from '../../components/ScreenContent';
-import { ScreenTitle } from '../../components/ScreenTitle';
-import { Section } from '../../components/Section';
+import { ListRow } from '../../components/rows/ListRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { LockRow } from './LockRow';
 import { RemindersRow } from './RemindersRow';

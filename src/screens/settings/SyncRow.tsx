@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { ListRow, type ListRowProps } from '../../components/rows/ListRow';
+import { formatElapsedTime } from '../../domain/formatting/timeFormat';
 import { SYNC_ERRORS } from '../../domain/sync/syncError';
 import { formatSyncProgress } from '../../domain/sync/syncStatus';
-import { formatElapsedTime } from '../../domain/timeFormat';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCurrentTime } from '../../hooks/useCurrentTime';

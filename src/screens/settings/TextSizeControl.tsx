@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Slider } from '../../components/Slider';
+import { Slider } from '../../components/inputs/Slider';
 import { SPACING } from '../../constants/layout';
 import {
   TEXT_SCALE_DEFAULT,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PlaceRow } from '../../components/PlaceRow';
+import { PlaceRow } from '../../components/places/PlaceRow';
 import { ThemeProvider } from '../../components/ThemeProvider';
 import { RADIUS } from '../../constants/layout';
 import { buildPlace, DEFAULT_PLACE_FIELDS } from '../../domain/place';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import type { ThemePreference } from '../../domain/settings';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';

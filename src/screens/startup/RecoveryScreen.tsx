@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 
 import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { ScreenContent } from '../../components/ScreenContent';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenContent } from '../../components/layout/ScreenContent';
 import { StatusView } from '../../components/StatusView';
 
 /** Replaces the app after a render error. */

@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { ScreenContent } from '../../components/ScreenContent';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenContent } from '../../components/layout/ScreenContent';
 import { StatusView } from '../../components/StatusView';
 import { describeError } from '../../domain/errors';
 import { useAppFonts } from '../../hooks/useAppFonts';

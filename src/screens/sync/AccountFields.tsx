@@ -2,8 +2,8 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 
 import { IconButton } from '../../components/IconButton';
+import { TextField } from '../../components/inputs/TextField';
 import { Notice } from '../../components/Notice';
-import { TextField } from '../../components/TextField';
 import {
   hasSameOrigin,
   normalizeServerUrl,

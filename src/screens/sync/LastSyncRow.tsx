@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { RowGroup } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { formatDayAndTime } from '../../domain/timeFormat';
+import { RowGroup } from '../../components/layout/Card';
+import { ListRow } from '../../components/rows/ListRow';
+import { formatDayAndTime } from '../../domain/formatting/timeFormat';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useServices } from '../../hooks/useServices';

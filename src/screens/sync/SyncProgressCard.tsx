@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { Card } from '../../components/layout/Card';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { formatSyncProgress, type SyncProgress } from '../../domain/sync/syncStatus';

@@ -6,10 +6,10 @@ import {
 } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Screen } from '../../components/Screen';
-import { ScreenContent } from '../../components/ScreenContent';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { ButtonRow } from '../../components/layout/ButtonRow';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenContent } from '../../components/layout/ScreenContent';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import type { SyncAccount } from '../../domain/sync/syncAccount';
 import { isCredentialError } from '../../domain/sync/syncError';
 import { useSyncSummary } from '../../hooks/useSyncSummary';

@@ -5,7 +5,7 @@ import type { PlaceRepository } from '../../database/placeRepository';
 import type { ReminderLog } from '../../database/reminderLog';
 import type { SettingsRepository } from '../../database/settingsRepository';
 import { createEmitter, type Emitter } from '../../domain/emitter';
-import { formatDistance } from '../../domain/format';
+import { formatDistance } from '../../domain/formatting/format';
 import { getDistanceM } from '../../domain/geo';
 import { isReminderCandidate } from '../../domain/geofence';
 import type { Place, PlaceRecord } from '../../domain/place';

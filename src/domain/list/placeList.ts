@@ -1,0 +1,106 @@
+import type { Country } from '../country';
+import { getOptionalDistanceM, type Coordinates } from '../geo';
+import type { Place } from '../place';
+import { insertSorted } from './insertSorted';
+import { compareEntries, type PlaceEntry } from './placeIndex';
+
+export type SortOrder = 'country' | 'nearest' | 'newest';
+
+export interface SectionItem {
+  type: 'section';
+  country: Country | null;
+  placeCount: number;
+  /** The item's own index in `PlaceList.items`. */
+  index: number;
+}
+
+export interface RowItem {
+  type: 'row';
+  place: Place;
+  isFirstInGroup: boolean;
+  isLastInGroup: boolean;
+}
+
+export type PlaceListItem = SectionItem | RowItem;
+
+export interface PlaceList {
+  items: PlaceListItem[];
+  sections: SectionItem[];
+}
+
+export interface PlaceCounts {
+  placeCount: number;
+  countryCount: number;
+  visitedCount: number;
+}
+
+/** `entries` must be in index order, which is the country order. */
+export type SortEntries = (entries: PlaceEntry[]) => PlaceEntry[];
+
+interface RankedEntry {
+  entry: PlaceEntry;
+  rank: number;
+}
+
+function compareRankedEntries(left: RankedEntry, right: RankedEntry): number {
+  return left.rank - right.rank || compareEntries(left.entry, right.entry);
+}
+
+/** The sorter keeps its last result, so that it ranks only the entries that changed since. */
+function createRankSorter(getRank: (place: Place) => number): SortEntries {
+  let rankedEntries: RankedEntry[] = [];
+  return (entries) => {
+    const unrankedEntries = new Set(entries);
+    // Set.delete returns false for an entry that is no longer in `entries`.
+    const keptEntries = rankedEntries.filter(({ entry }) => unrankedEntries.delete(entry));
+    const newEntries = [...unrankedEntries].map((entry) => ({ entry, rank: getRank(entry.place) }));
+    rankedEntries = insertSorted(keptEntries, newEntries, compareRankedEntries);
+    return rankedEntries.map(({ entry }) => entry);
+  };
+}
+
+export function createEntrySorter(sortOrder: SortOrder, position: Coordinates | null): SortEntries {
+  switch (sortOrder) {
+    case 'country':
+      return (entries) => entries;
+    case 'nearest':
+      return createRankSorter((place) => getOptionalDistanceM(position, place) ?? Number.MAX_VALUE);
+    case 'newest':
+      return createRankSorter((place) => -Date.parse(place.createdAt));
+  }
+}
+
+/** The country order gets a section per country. Other orders form one group without a header. */
+export function buildPlaceList(entries: PlaceEntry[], sortOrder: SortOrder): PlaceList {
+  const hasSections = sortOrder === 'country';
+  const items: PlaceListItem[] = [];
+  const sections: SectionItem[] = [];
+  let section: SectionItem | null = null;
+  let previousRow: RowItem | null = null;
+
+  for (const { place, country } of entries) {
+    if (hasSections && (section === null || section.country !== country)) {
+      section = { type: 'section', country, placeCount: 0, index: items.length };
+      sections.push(section);
+      items.push(section);
+      previousRow = null;
+    }
+    if (section) section.placeCount += 1;
+    if (previousRow) previousRow.isLastInGroup = false;
+    previousRow = { type: 'row', place, isFirstInGroup: previousRow === null, isLastInGroup: true };
+    items.push(previousRow);
+  }
+  return { items, sections };
+}
+
+/** `entries` must be in index order, so that the places of a country are adjacent. */
+export function countPlaces(entries: PlaceEntry[]): PlaceCounts {
+  const counts = { placeCount: entries.length, countryCount: 0, visitedCount: 0 };
+  let previousCountry: Country | null = null;
+  for (const { place, country } of entries) {
+    if (country && country !== previousCountry) counts.countryCount += 1;
+    if (place.visited) counts.visitedCount += 1;
+    previousCountry = country;
+  }
+  return counts;
+}
