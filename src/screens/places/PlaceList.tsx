@@ -23,6 +23,9 @@ const FIXED_HEADER_MIN_HEIGHT = 680;
 // FlashList otherwise keeps its scroll anchor, which hides filtered results.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
+// Every filter change also renders the rows within this distance of the screen.
+const DRAW_DISTANCE = 250;
+
 function getItemKey(item: PlaceListItem): string {
   return item.type === 'row' ? item.place.id : `section-${item.country?.code}`;
 }
@@ -76,6 +79,7 @@ export function PlaceList(): ReactNode {
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
+        drawDistance={DRAW_DISTANCE}
         stickyHeaderIndices={sections.map((section) => section.index)}
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         keyboardDismissMode="on-drag"
