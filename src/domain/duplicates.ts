@@ -1,5 +1,5 @@
 import { DUPLICATE_DISTANCE_M } from '../constants/limits';
-import { getDistanceM, hasCoordinates, METERS_PER_LATITUDE_DEGREE, type Coordinates } from './geo';
+import { getDistanceM, hasCoordinates, METERS_PER_LATITUDE_DEGREE } from './geo';
 import type { PlaceFields } from './place';
 import { normalizeSearchText } from './search';
 import { sanitizeLine } from './text';
@@ -13,21 +13,16 @@ export function getNameKey(name: string): string {
   return normalizeSearchText(sanitizeLine(name));
 }
 
-/** The latitudes rule out nearly every pair without trigonometry. */
-function isNearby(left: Coordinates, right: Coordinates): boolean {
-  return (
-    Math.abs(left.lat - right.lat) <= MAX_LATITUDE_DIFFERENCE &&
-    getDistanceM(left, right) <= DUPLICATE_DISTANCE_M
-  );
-}
-
 /** Two places are duplicates if they share an `externalId`, or a name within 50 m. */
 export function isDuplicate(left: PlaceIdentity, right: PlaceIdentity): boolean {
   if (left.externalId !== null && left.externalId === right.externalId) return true;
+  if (left.lat === null || right.lat === null) return false;
+  // This runs for every saved place, and the latitudes rule out nearly all without trigonometry.
+  if (Math.abs(left.lat - right.lat) > MAX_LATITUDE_DIFFERENCE) return false;
   return (
     hasCoordinates(left) &&
     hasCoordinates(right) &&
-    isNearby(left, right) &&
+    getDistanceM(left, right) <= DUPLICATE_DISTANCE_M &&
     getNameKey(left.name) === getNameKey(right.name)
   );
 }

@@ -1,6 +1,7 @@
 import type { Country } from '../country';
 import { getOptionalDistanceM, type Coordinates } from '../geo';
 import type { Place } from '../place';
+import { diffSorted } from './diffSorted';
 import { insertSorted } from './insertSorted';
 import { compareEntries, type PlaceEntry } from './placeIndex';
 
@@ -48,12 +49,14 @@ function compareRankedEntries(left: RankedEntry, right: RankedEntry): number {
 
 /** The sorter keeps its last result, so that it ranks only the entries that changed since. */
 function createRankSorter(getRank: (place: Place) => number): SortEntries {
+  let previousEntries: PlaceEntry[] = [];
   let rankedEntries: RankedEntry[] = [];
   return (entries) => {
-    const unrankedEntries = new Set(entries);
-    // Set.delete returns false for an entry that is no longer in `entries`.
-    const keptEntries = rankedEntries.filter(({ entry }) => unrankedEntries.delete(entry));
-    const newEntries = [...unrankedEntries].map((entry) => ({ entry, rank: getRank(entry.place) }));
+    const { removedItems, addedItems } = diffSorted(previousEntries, entries, compareEntries);
+    const removedEntries = new Set(removedItems);
+    const keptEntries = rankedEntries.filter(({ entry }) => !removedEntries.has(entry));
+    const newEntries = addedItems.map((entry) => ({ entry, rank: getRank(entry.place) }));
+    previousEntries = entries;
     rankedEntries = insertSorted(keptEntries, newEntries, compareRankedEntries);
     return rankedEntries.map(({ entry }) => entry);
   };
