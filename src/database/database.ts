@@ -13,8 +13,8 @@ export type DatabaseTask<Result> = (connection: DatabaseConnection) => Promise<R
 
 export interface Database {
   read<Result>(task: DatabaseTask<Result>): Promise<Result>;
-  /** Runs `task` in a transaction and resolves after the commit. */
-  write<Result>(task: DatabaseTask<Result>): Promise<Result>;
+  /** Runs `task` in a transaction and resolves after the commit. `onCommit` precedes the next task. */
+  write<Result>(task: DatabaseTask<Result>, onCommit?: (result: Result) => void): Promise<Result>;
 }
 
 async function runTransaction<Result>(
@@ -82,6 +82,11 @@ export function createDatabase(openConnection: OpenConnection): Database {
 
   return {
     read: runTask,
-    write: (task) => runTask((connection) => runTransaction(connection, task)),
+    write: (task, onCommit) =>
+      runTask(async (connection) => {
+        const result = await runTransaction(connection, task);
+        onCommit?.(result);
+        return result;
+      }),
   };
 }

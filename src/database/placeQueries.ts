@@ -37,6 +37,10 @@ export async function selectAllPlaces(connection: DatabaseConnection): Promise<P
   return (await selectWhere(connection, 'deleted = 0')).filter(isPlace);
 }
 
+export function selectTombstones(connection: DatabaseConnection): Promise<PlaceRecord[]> {
+  return selectWhere(connection, 'deleted = 1');
+}
+
 export async function selectPlacesWithReminder(connection: DatabaseConnection): Promise<Place[]> {
   return (await selectWhere(connection, 'remind = 1')).filter(isPlace);
 }

@@ -103,3 +103,47 @@ test('a save runs the same statements with 5,000 places as with 50', async () =>
 
   expect(await getSaveStatements(5000)).toEqual(await getSaveStatements(50));
 });
+
+describe('getCachedRecords, once the places are loaded', () => {
+  const place = createPlace();
+  const editedPlace = { ...place, name: 'Edited' };
+  let context;
+
+  function readCachedRecords() {
+    return context.database.read(context.placeRepository.getCachedRecords);
+  }
+
+  beforeEach(async () => {
+    context = createTestContext();
+    await context.saveRecords([place]);
+    await context.placeRepository.getPlaces();
+  });
+
+  test('returns the loaded objects instead of copies', async () => {
+    const [loadedPlace] = await context.placeRepository.getPlaces();
+
+    const [cachedPlace] = await readCachedRecords();
+
+    expect(cachedPlace).toBe(loadedPlace);
+  });
+
+  test('includes a write that was queued just before it', async () => {
+    void context.saveRecords([editedPlace]);
+
+    expect(await readCachedRecords()).toEqual([editedPlace]);
+  });
+
+  test('omits a write whose commit failed', async () => {
+    context.sqlite.failStatements(/COMMIT/);
+    await expect(context.saveRecords([editedPlace])).rejects.toThrow();
+
+    expect(await readCachedRecords()).toEqual([place]);
+  });
+
+  test('replaces a deleted place with its tombstone', async () => {
+    const tombstone = createTombstone({ id: place.id });
+    await context.saveRecords([tombstone]);
+
+    expect(await readCachedRecords()).toEqual([tombstone]);
+  });
+});

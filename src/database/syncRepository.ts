@@ -5,7 +5,7 @@ import type { PlacesFile } from '../domain/sync/placesFile';
 import type { DatabaseConnection } from '../types/database';
 import type { Database } from './database';
 import { selectReferencedPhotos, upsertPhotos } from './photoQueries';
-import { selectAllRecords, selectRecordsByIds } from './placeQueries';
+import { selectRecordsByIds } from './placeQueries';
 import type { PlaceRepository } from './placeRepository';
 import { JSON_VALUES } from './sql';
 
@@ -77,7 +77,7 @@ export function createSyncRepository(
     async mergeRemoteFile(remoteFile, revision, now) {
       const result: MergeResult = { fileToUpload: null, unsentRecords: [], removedPhotoIds: [] };
       await placeRepository.writeRecords('sync', async (connection) => {
-        const records = await selectAllRecords(connection);
+        const records = await placeRepository.getCachedRecords(connection);
         const photos = await selectReferencedPhotos(connection);
         const merge = mergePlacesFile(remoteFile, { records, photos }, now);
         result.fileToUpload = merge.fileToUpload;
@@ -110,7 +110,7 @@ export function createSyncRepository(
     async resetUploadState() {
       await placeRepository.writeRecords('sync', async (connection) => {
         await connection.runAsync('UPDATE photos SET uploaded = 0', []);
-        return (await selectAllRecords(connection))
+        return (await placeRepository.getCachedRecords(connection))
           .filter((record) => record.syncedEtagRev !== null)
           .map((record) => ({ ...record, syncedEtagRev: null }));
       });

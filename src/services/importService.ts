@@ -1,5 +1,5 @@
 import type { Category } from '../constants/categories';
-import { selectAllPlaces } from '../database/placeQueries';
+import type { Database } from '../database/database';
 import type { PlaceRepository } from '../database/placeRepository';
 import { ignoreError } from '../domain/errors';
 import {
@@ -10,7 +10,7 @@ import {
 import { parseImportFile } from '../domain/import/parseImportFile';
 import { createSavedPlaceIndex } from '../domain/import/savedPlaceIndex';
 import type { ImportedPlace } from '../domain/import/types';
-import type { Place } from '../domain/place';
+import { isPlace, type Place } from '../domain/place';
 import type { PickedDocument } from '../types/documents';
 import type { Clock, GenerateId } from '../types/system';
 import { yieldToEventLoop } from './waitForDelay';
@@ -29,19 +29,21 @@ export interface ImportService {
 }
 
 interface ImportServiceOptions {
+  database: Database;
   placeRepository: PlaceRepository;
   clock: Clock;
   generateId: GenerateId;
 }
 
 export function createImportService(options: ImportServiceOptions): ImportService {
-  const { placeRepository, clock, generateId } = options;
+  const { database, placeRepository, clock, generateId } = options;
 
   return {
     async reviewDocument(document) {
       try {
         const parsedImport = await parseImportFile(document.name, document);
-        return buildImportReview(parsedImport, await placeRepository.getPlaces());
+        const savedRecords = await database.read(placeRepository.getCachedRecords);
+        return buildImportReview(parsedImport, savedRecords.filter(isPlace));
       } finally {
         // A copy that remains is deleted at the next launch.
         await document.delete().catch(ignoreError);
@@ -61,7 +63,8 @@ export function createImportService(options: ImportServiceOptions): ImportServic
 
       return placeRepository.writeRecords('local', async (connection) => {
         // A sync can add the same places while the review is open.
-        const index = createSavedPlaceIndex(await selectAllPlaces(connection));
+        const savedRecords = await placeRepository.getCachedRecords(connection);
+        const index = createSavedPlaceIndex(savedRecords.filter(isPlace));
         return records.filter((record) => !index.hasDuplicate(record));
       });
     },
