@@ -17,7 +17,7 @@ export function filterEntries(entries: PlaceEntry[], filter: PlaceFilter): Place
   const terms = parseSearchTerms(filter.query);
   let matches = entries;
   if (categories.length > 0) {
-    matches = matches.filter((entry) => categories.includes(entry.place.category));
+    matches = matches.filter((entry) => categories.includes(entry.category));
   }
   if (!showVisited) matches = matches.filter((entry) => !entry.place.visited);
   if (terms.length > 0) {

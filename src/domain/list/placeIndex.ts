@@ -2,11 +2,13 @@ import { getCountry, type Country } from '../country';
 import { isPlace, type Place, type PlaceRecord } from '../place';
 import { normalizeSearchText } from '../search';
 import { compareStrings } from '../text';
-import { insertSorted } from './insertSorted';
+import { mergeSorted } from './mergeSorted';
 
 /** A place with the values that searching and sorting need, each computed once. */
 export interface PlaceEntry {
   place: Place;
+  /** A copy of `place.category`, so that the category filter reads no place. */
+  category: Place['category'];
   country: Country | null;
   /** Orders by country A–Z with the unknown country last, then by name. */
   sortKey: string;
@@ -35,25 +37,34 @@ export function getSearchText(entry: PlaceEntry): string {
   return entry.searchText;
 }
 
-export function compareEntries(left: PlaceEntry, right: PlaceEntry): number {
+export function compareEntries(left: { sortKey: string }, right: { sortKey: string }): number {
   return compareStrings(left.sortKey, right.sortKey);
 }
 
-function createEntry(place: Place): PlaceEntry {
-  const country = getCountry(place.countryCode);
-  const countryKey = country?.normalizedName ?? UNKNOWN_COUNTRY_SORT_KEY;
-  const sortKey = [countryKey, normalizeSearchText(place.name), place.id].join('\n');
-  return { place, country, sortKey, searchText: null };
+function getSortKey(place: Place): string {
+  const countryKey = getCountry(place.countryCode)?.normalizedName ?? UNKNOWN_COUNTRY_SORT_KEY;
+  return [countryKey, normalizeSearchText(place.name), place.id].join('\n');
+}
+
+/** Sorts before it creates the entries, so that a filter reads them in memory order. */
+function createSortedEntries(places: Place[]): PlaceEntry[] {
+  return places
+    .map((place) => ({ place, sortKey: getSortKey(place) }))
+    .sort(compareEntries)
+    .map(({ place, sortKey }) => {
+      const { category, countryCode } = place;
+      return { place, category, country: getCountry(countryCode), sortKey, searchText: null };
+    });
 }
 
 /** Returns a new index. The entries of unchanged places keep their identity. */
 export function updatePlaceIndex(index: PlaceIndex, records: PlaceRecord[]): PlaceIndex {
   const replacedEntries = new Set(records.map((record) => index.entriesById.get(record.id)));
   const keptEntries = index.entries.filter((entry) => !replacedEntries.has(entry));
-  const newEntries = records.filter(isPlace).map(createEntry);
+  const newEntries = createSortedEntries(records.filter(isPlace));
 
   const entriesById = new Map(index.entriesById);
   for (const record of records) entriesById.delete(record.id);
   for (const entry of newEntries) entriesById.set(entry.place.id, entry);
-  return { entries: insertSorted(keptEntries, newEntries, compareEntries), entriesById };
+  return { entries: mergeSorted(keptEntries, newEntries, compareEntries), entriesById };
 }

@@ -2,7 +2,7 @@ import type { Country } from '../country';
 import { getOptionalDistanceM, type Coordinates } from '../geo';
 import type { Place } from '../place';
 import { diffSorted } from './diffSorted';
-import { insertSorted } from './insertSorted';
+import { mergeSorted } from './mergeSorted';
 import { compareEntries, type PlaceEntry } from './placeIndex';
 
 export type SortOrder = 'country' | 'nearest' | 'newest';
@@ -55,9 +55,11 @@ function createRankSorter(getRank: (place: Place) => number): SortEntries {
     const { removedItems, addedItems } = diffSorted(previousEntries, entries, compareEntries);
     const removedEntries = new Set(removedItems);
     const keptEntries = rankedEntries.filter(({ entry }) => !removedEntries.has(entry));
-    const newEntries = addedItems.map((entry) => ({ entry, rank: getRank(entry.place) }));
+    const newEntries = addedItems
+      .map((entry) => ({ entry, rank: getRank(entry.place) }))
+      .sort(compareRankedEntries);
     previousEntries = entries;
-    rankedEntries = insertSorted(keptEntries, newEntries, compareRankedEntries);
+    rankedEntries = mergeSorted(keptEntries, newEntries, compareRankedEntries);
     return rankedEntries.map(({ entry }) => entry);
   };
 }

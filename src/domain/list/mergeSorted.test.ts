@@ -1,15 +1,17 @@
 import fc from 'fast-check';
 
-import { insertSorted } from './insertSorted';
+import { mergeSorted } from './mergeSorted';
 
-const itemsArbitrary = fc.array(fc.record({ value: fc.nat(20) }));
 const compareItems = (left, right) => left.value - right.value;
+const itemsArbitrary = fc
+  .array(fc.record({ value: fc.nat(20) }))
+  .map((items) => items.sort(compareItems));
 
 test('the result equals a sort of both arrays', () => {
   const property = fc.property(itemsArbitrary, itemsArbitrary, (items, newItems) => {
     const expected = [...items, ...newItems].sort(compareItems);
 
-    expect(insertSorted([...items].sort(compareItems), newItems, compareItems)).toEqual(expected);
+    expect(mergeSorted(items, newItems, compareItems)).toEqual(expected);
   });
 
   fc.assert(property, { seed: 1 });
