@@ -14,6 +14,8 @@ export interface MergeResult {
   /** Null when the server already has the merged content. */
   fileToUpload: PlacesFile | null;
   unsentRecords: PlaceRecord[];
+  /** The photos that the merged file references. */
+  photos: Photo[];
   /** Photos that this device removed and that the merged file does not reference. */
   removedPhotoIds: string[];
 }
@@ -75,7 +77,12 @@ export function createSyncRepository(
     },
 
     async mergeRemoteFile(remoteFile, revision, now) {
-      const result: MergeResult = { fileToUpload: null, unsentRecords: [], removedPhotoIds: [] };
+      const result: MergeResult = {
+        fileToUpload: null,
+        unsentRecords: [],
+        photos: [],
+        removedPhotoIds: [],
+      };
       await placeRepository.writeRecords('sync', async (connection) => {
         const records = await placeRepository.getCachedRecords(connection);
         const photos = await selectReferencedPhotos(connection);
@@ -85,6 +92,8 @@ export function createSyncRepository(
         result.removedPhotoIds = await reconcileRemovedPhotos(connection, merge.referencedPhotoIds);
         const incomingPhotos = merge.incomingPhotos.map((photo) => ({ ...photo, uploaded: true }));
         await upsertPhotos(connection, incomingPhotos);
+        const keptPhotos = photos.filter(({ id }) => merge.referencedPhotoIds.has(id));
+        result.photos = [...keptPhotos, ...incomingPhotos];
         return merge.incomingRecords.map((record) => ({ ...record, syncedEtagRev: revision }));
       });
       return result;

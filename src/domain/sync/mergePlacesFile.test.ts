@@ -74,6 +74,24 @@ test('duplicate entries collapse into the newest', () => {
   expect(merge.fileToUpload.places).toEqual([buildPlaceEntry(edit)]);
 });
 
+test('for any mix of equal, differing and repeated versions, the file holds the newest', () => {
+  const otherPlace = createPlace();
+  const tombstone = createTombstone({ id: otherPlace.id, updatedAt: NOW.toISOString() });
+  const versions = [place, edit, { ...edit, note: 'Same time' }, otherPlace, tombstone];
+  const recordsArbitrary = fc.array(fc.constantFrom(...versions), { maxLength: 5 });
+
+  const property = fc.property(recordsArbitrary, recordsArbitrary, (remote, local) => {
+    const places = remote.map(buildPlaceEntry);
+    const { fileToUpload } = mergeSides({ places }, { records: mergeRecords([], local) });
+
+    expect(serializePlacesFile(fileToUpload ?? { places, photos: [] })).toBe(
+      serializePlacesFile({ places: mergeRecords(remote, local).map(buildPlaceEntry), photos: [] }),
+    );
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
 test('a tombstone is purged once it is older than 90 days', () => {
   const [retained, expired] = [90, 91].map((dayCount) =>
     buildPlaceEntry(createTombstone({ updatedAt: getTimestampDaysAgo(dayCount) })),

@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../constants/time';
 import type { Photo } from '../photo';
-import type { PlaceRecord } from '../place';
+import { isPlace, type PlaceRecord } from '../place';
 import {
   buildPhotoEntry,
   buildPlaceEntry,
@@ -33,6 +33,13 @@ interface FileMerge {
   referencedPhotoIds: Set<unknown>;
 }
 
+interface PlaceMerge extends Pick<FileMerge, 'incomingRecords'> {
+  validEntries: unknown[];
+  invalidEntries: unknown[];
+  /** True when the merged entries equal the remote ones. */
+  isUnchanged: boolean;
+}
+
 interface ParsedEntries<Item> {
   /** Maps each parsed item to its entry, which may have unknown fields. */
   entriesByItem: Map<Item, unknown>;
@@ -42,6 +49,26 @@ interface ParsedEntries<Item> {
 /** Tombstones with an `updatedAt` before the returned timestamp are purged. */
 export function getTombstoneCutoff(now: Date): string {
   return new Date(now.getTime() - TOMBSTONE_RETENTION_MS).toISOString();
+}
+
+/** Returns every id apart from those of the places that both sides hold once, in one version. */
+function findIdsToMerge(entries: unknown[], localRecords: PlaceRecord[]): Set<string> {
+  const unmatchedRecordsById = indexById(localRecords);
+  const unmatchedEntryIds: string[] = [];
+  for (const entry of entries) {
+    const id = getEntryId(entry);
+    const record = unmatchedRecordsById.get(id);
+    if (
+      record &&
+      isPlace(record) &&
+      hasEqualFields(PLACE_ENTRY_KEYS, record, getEntryFields(entry))
+    ) {
+      unmatchedRecordsById.delete(id);
+    } else {
+      unmatchedEntryIds.push(id);
+    }
+  }
+  return new Set([...unmatchedEntryIds, ...unmatchedRecordsById.keys()]);
 }
 
 /** An entry that equals a local item yields that item, because validating every entry is slow. */
@@ -85,19 +112,42 @@ function hasSameEntries(merged: unknown[], remote: unknown[]): boolean {
   return merged.length === remote.length && merged.every((entry) => remoteEntries.has(entry));
 }
 
-/** Merges both sides. Unknown fields and invalid entries of `remoteFile` are kept unchanged. */
-export function mergePlacesFile(remoteFile: PlacesFile, local: LocalData, now: Date): FileMerge {
-  const places = parseEntries(remoteFile.places, local.records, PLACE_ENTRY_KEYS, parsePlaceEntry);
-  const remoteRecords = [...places.entriesByItem.keys()];
+function mergePlaceEntries(entries: unknown[], records: PlaceRecord[], now: Date): PlaceMerge {
+  const idsToMerge = findIdsToMerge(entries, records);
+  const localRecords = records.filter((record) => idsToMerge.has(record.id));
+  const remoteEntries: unknown[] = [];
+  const unchangedEntries: unknown[] = [];
+  for (const entry of entries) {
+    (idsToMerge.has(getEntryId(entry)) ? remoteEntries : unchangedEntries).push(entry);
+  }
+
+  const remote = parseEntries(remoteEntries, localRecords, PLACE_ENTRY_KEYS, parsePlaceEntry);
+  const remoteRecords = [...remote.entriesByItem.keys()];
   const cutoff = getTombstoneCutoff(now);
   // The purge follows the merge, so an expired tombstone still deletes an older version.
-  const retainedRecords = mergeRecords(remoteRecords, local.records).filter(
+  const retainedRecords = mergeRecords(remoteRecords, localRecords).filter(
     (record) => !record.deleted || record.updatedAt >= cutoff,
   );
-  const placeEntries = [...buildPlaceEntries(retainedRecords, places), ...places.invalidEntries];
+  const mergedEntries = buildPlaceEntries(retainedRecords, remote);
+  return {
+    incomingRecords: findNewerRecords(localRecords, remoteRecords),
+    validEntries: [...unchangedEntries, ...mergedEntries],
+    invalidEntries: remote.invalidEntries,
+    isUnchanged: hasSameEntries([...mergedEntries, ...remote.invalidEntries], remoteEntries),
+  };
+}
+
+/** Merges both sides. Unknown fields and invalid entries of `remoteFile` are kept unchanged. */
+export function mergePlacesFile(remoteFile: PlacesFile, local: LocalData, now: Date): FileMerge {
+  const places = mergePlaceEntries(remoteFile.places, local.records, now);
+  const placeEntries = [...places.validEntries, ...places.invalidEntries];
+  const requiredPhotoIds = collectPhotoIds(places.validEntries);
+  const referencedPhotoIds = new Set([
+    ...requiredPhotoIds,
+    ...collectPhotoIds(places.invalidEntries),
+  ]);
 
   const photos = parseEntries(remoteFile.photos, local.photos, PHOTO_ENTRY_KEYS, parsePhotoEntry);
-  const referencedPhotoIds = collectPhotoIds(placeEntries);
   // A photo never changes under its id, so the remote entry is kept whenever there is one.
   const mergedPhotos = [...indexById([...local.photos, ...photos.entriesByItem.keys()]).values()];
   const photoEntries = mergedPhotos
@@ -106,12 +156,9 @@ export function mergePlacesFile(remoteFile: PlacesFile, local: LocalData, now: D
     .concat(photos.invalidEntries);
 
   const localPhotosById = indexById(local.photos);
-  const requiredPhotoIds = collectPhotoIds(retainedRecords);
-  const isUnchanged =
-    hasSameEntries(placeEntries, remoteFile.places) &&
-    hasSameEntries(photoEntries, remoteFile.photos);
+  const isUnchanged = places.isUnchanged && hasSameEntries(photoEntries, remoteFile.photos);
   return {
-    incomingRecords: findNewerRecords(local.records, remoteRecords),
+    incomingRecords: places.incomingRecords,
     incomingPhotos: mergedPhotos.filter(
       ({ id }) => requiredPhotoIds.has(id) && !localPhotosById.has(id),
     ),

@@ -65,18 +65,22 @@ async function transferPhotos<Item>(
   return errorCodes[0] ?? null;
 }
 
-/** Uploads each referenced photo that this device has and the server lacks. */
+/** Uploads each of `photos` that this device has and the server lacks. */
 export async function uploadPhotos(
   context: SyncContext,
+  photos: Photo[],
   remotePhotos: RemotePhotos,
 ): Promise<{ hasTransferred: boolean; errorCode: SyncErrorCode | null }> {
   const { client, photoFiles, syncRepository } = context;
-  const photos = await syncRepository.getReferencedPhotos();
+  const unsentPhotos = photos.filter(
+    (photo) => !photo.uploaded || !isIntactOnServer(photo, remotePhotos),
+  );
+  if (unsentPhotos.length === 0) return { hasTransferred: false, errorCode: null };
+
   const localPhotoIds = new Set(await photoFiles.listPhotoIds());
   const uploadedIds: string[] = [];
   const pendingIds: string[] = [];
-  for (const photo of photos) {
-    if (photo.uploaded && isIntactOnServer(photo, remotePhotos)) continue;
+  for (const photo of unsentPhotos) {
     // After a reconnection or a restore, the server can have a photo that is marked as unsent.
     if (remotePhotos.get(getPhotoPath(photo.id)) === photo.bytes) uploadedIds.push(photo.id);
     else if (localPhotoIds.has(photo.id)) pendingIds.push(photo.id);

@@ -68,7 +68,7 @@ async function uploadRecords(context: SyncContext, state: MergedState): Promise<
 async function attemptSync(context: SyncContext): Promise<SyncResult> {
   let state = await downloadAndMerge(context);
   // Photos go first, so that other devices find the photo of each record that they receive.
-  const photoUpload = await uploadPhotos(context, state.remotePhotos);
+  const photoUpload = await uploadPhotos(context, state.photos, state.remotePhotos);
   // That can take minutes, and a server that ignores If-Match would accept the outdated merge.
   if (photoUpload.hasTransferred) state = await downloadAndMerge(context);
   const hasUploadedRecords = await uploadRecords(context, state);
