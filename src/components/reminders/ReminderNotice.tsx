@@ -32,7 +32,7 @@ export function ReminderNotice(): ReactNode {
         <RowNotice
           tone="warning"
           title="Reminders need Google Play services"
-          message="They’re missing or turned off, so this phone can’t tell when you’re near a place."
+          message="They’re missing or turned off on this phone. Your places are unchanged."
           action={retryAction}
           secondaryAction={cancelAction}
         />

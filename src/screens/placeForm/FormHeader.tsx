@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { CONTENT_COLUMN, SCREEN_MARGIN, SPACING } from '../../constants/layout';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTheme } from '../../hooks/useTheme';
-import { IconButton } from '../../components/IconButton';
 
 interface FormHeaderProps {
   title: string;
