@@ -1,3 +1,5 @@
+const TRUE_PATTERN = /^(true|wahr|vrai|verdadero|yes|ja|oui|s[ií]|y|x|1|visited|done|✓|✔|✅)$/i;
+
 /** A feature's properties by `normalizeKey`. The values are unvalidated. */
 export type Properties = Map<string, unknown>;
 
@@ -30,5 +32,5 @@ export function getText(properties: Properties, ...keys: string[]): string {
 }
 
 export function parseBoolean(value: unknown): boolean {
-  return value === true || /^(true|yes|y|x|1|visited|done|✓|✔|✅)$/i.test(convertToText(value));
+  return value === true || TRUE_PATTERN.test(convertToText(value));
 }

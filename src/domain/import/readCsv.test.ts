@@ -51,6 +51,32 @@ test('the address, city, country and visited columns fill their fields', async (
   ]);
 });
 
+test.each([
+  ['12 London Road', 'London', '12 London Road, London'],
+  ['Via Roma', 'Roma', 'Via Roma, Roma'],
+  ['Opernring 7, Wien', 'Wien', 'Opernring 7, Wien'],
+  ['Opernring 7 1010 Wien', 'Wien', 'Opernring 7 1010 Wien'],
+])('the address "%s" in %s becomes "%s"', async (address, city, expected) => {
+  const { places } = await parseCsv(`Name;Address;City\nAida;${address};${city}`);
+
+  expect(places[0].address).toBe(expected);
+});
+
+test.each([
+  ['WAHR', true, ''],
+  ['no', false, ''],
+  ['2024-05-01', true, 'Visited: 2024-05-01'],
+  ['maybe', false, 'Visited: maybe'],
+])('the Visited cell "%s" gives visited=%s and the note "%s"', async (cell, visited, note) => {
+  expect((await parseCsv(`Name,Visited\nAida,${cell}`)).places).toMatchObject([{ visited, note }]);
+});
+
+test('unquoted decimal commas are reported even when later columns absorb the cells', async () => {
+  const { skippedEntries } = await parseCsv('Name,Lat,Lng,Note,Tags\nAida,48,19,16,36,,');
+
+  expect(skippedEntries).toEqual([{ name: 'Aida', reason: 'extraCells' }]);
+});
+
 test.each(['0,0', 'n/a,n/a', ','])('the coordinates "%s" count as missing', async (cells) => {
   const { places } = await parseCsv(`Name,Lat,Lng\nAida,${cells}`);
 

@@ -17,6 +17,11 @@ import type { FileEntry } from './types';
 const WKT_POINT_PATTERN = /^POINT ?Z? ?\( ?(\S+) ([^\s)]+)/i;
 // A table that was copied from a chat keeps its Markdown fence.
 const CODE_FENCE_PATTERN = /^```\w*$/gm;
+// The street ends at the first comma or postcode.
+const STREET_PATTERN = /^[^,]*?(,| \d{4}|$)/;
+const INTEGER_PATTERN = /^-?\d+$/;
+const DATE_PATTERN = /^\d{1,4}[-./]\d{1,2}[-./]\d{1,4}$/;
+const FALSE_PATTERN = /^(false|falsch|faux|falso|no|nein|non|n|0|-)$/i;
 
 type RowFields = Partial<Record<CsvField, string>>;
 
@@ -63,7 +68,9 @@ function parseAngleCells({ lat = '', lng = '' }: RowFields): Coordinates | null 
 }
 
 function formatAddress({ address = '', city = '' }: RowFields): string {
-  return address.includes(city) ? address : [address, city].filter(Boolean).join(', ');
+  // "12 London Road" does not state the city.
+  const hasCity = address === city || address.replace(STREET_PATTERN, '').includes(city);
+  return hasCity ? address : [address, city].filter(Boolean).join(', ');
 }
 
 /** Returns "Heading: value" for each cell in an unknown column, or whose field is not stored. */
@@ -81,6 +88,15 @@ function formatOtherCells(
   });
 }
 
+/** Detects unquoted decimal commas, which turn a latitude and a longitude into four integers. */
+function hasSplitCoordinates(cells: string[], { delimiter, columnIndices }: CsvHeader): boolean {
+  const latIndex = columnIndices.get('lat');
+  const lngIndex = columnIndices.get('lng');
+  if (delimiter !== ',' || latIndex === undefined || lngIndex === undefined) return false;
+  const startIndex = Math.min(latIndex, lngIndex);
+  return [0, 1, 2, 3].every((offset) => INTEGER_PATTERN.test(cells[startIndex + offset] ?? ''));
+}
+
 function readRow(cells: string[], header: CsvHeader, listName: string): FileEntry {
   const { headings, columnIndices, isTakeoutList } = header;
   const fields: RowFields = {};
@@ -88,17 +104,21 @@ function readRow(cells: string[], header: CsvHeader, listName: string): FileEntr
   const { name = '', note = '', url = '', category = '', tags = '', country = '' } = fields;
 
   // An unquoted delimiter has shifted the cells, so no cell after it can be trusted.
-  if (cells.slice(headings.length).some(Boolean)) return { name, reason: 'extraCells' };
+  if (cells.slice(headings.length).some(Boolean) || hasSplitCoordinates(cells, header)) {
+return { name, reason: 'extraCells' };
+}
   // Takeout exports saved images and web pages under the same header.
   if (isTakeoutList && url && !parseGooglePlaceId(url) && !parseMapLink(url)) {
     return { name, reason: 'notPlace' };
   }
 
   const coordinates = parseCoordinatesCell(fields.coordinates);
+  const { visited = '' } = fields;
   const otherCells = formatOtherCells(cells, header, {
     coordinates: coordinates !== null,
     category: inferCategory([category]) !== null,
     country: findCountry(country) !== null,
+    visited: parseBoolean(visited) || FALSE_PATTERN.test(visited),
   });
 
   return {
@@ -109,7 +129,7 @@ function readRow(cells: string[], header: CsvHeader, listName: string): FileEntr
     address: formatAddress(fields),
     position: parseAngleCells(fields) ?? coordinates,
     categoryHints: [category, tags, isTakeoutList ? listName : ''],
-    visited: parseBoolean(fields.visited),
+    visited: parseBoolean(visited) || DATE_PATTERN.test(visited),
     createdAt: '',
     listName: isTakeoutList ? listName : undefined,
   };

@@ -85,6 +85,17 @@ test.each([
   expect((await parsePlacemark(`<description>${description}</description>`)).note).toBe(expected);
 });
 
+test('the note keeps every column of a My Maps layer', async () => {
+  const place = await parsePlacemark(`
+    <description><![CDATA[description: Great<br>Must try: Duck]]></description>
+    <ExtendedData>
+      <Data name="description"><value>Great</value></Data>
+      <Data name="Must try"><value>Duck</value></Data>
+    </ExtendedData>`);
+
+  expect(place.note).toBe('Great\nMust try: Duck');
+});
+
 test('a GPX track is skipped and reported', async () => {
   const { skippedEntries } = await parseText(
     'walk.gpx',

@@ -53,20 +53,23 @@ function readKml(xmlDocument: Document): FileEntry[] {
 
   // togeojson returns one feature per placemark, in order, then the overlays and network links.
   return kml(xmlDocument).features.map(({ geometry, properties }, index): FileEntry => {
-    const { name = '', description, styleUrl, '@geometry-type': kind } = properties ?? {};
+    const { description, ...otherProperties } = properties ?? {};
+    const { name = '', styleUrl, '@geometry-type': kind } = otherProperties;
     const placemark = placemarks[index];
     if (!placemark) return { name, reason: kind === 'networklink' ? 'networkLink' : 'notPoint' };
     if (geometry?.type === 'Point' && hasDecimalCommas(placemark))
       return { name, reason: 'invalidCoordinates' };
 
     const iconNumber = /^#icon-(\d+)/.exec(styleUrl)?.[1] ?? '';
+    // togeojson wraps a CDATA description in an object.
+    const descriptionText: string | undefined = description?.value ?? description;
     return readFeature({
       geometry,
       properties: {
-        ...properties,
-        // togeojson wraps a CDATA description in an object.
-        description: description?.value ?? description,
+        ...otherProperties,
         ...extendedData[index],
+        // My Maps lists every column in <description>, and only one in <Data name="description">.
+        ...(descriptionText && { description: descriptionText.replace(/^description: /, '') }),
         // Organic Maps and MAPS.ME store the OpenStreetMap type in mwm:featureTypes.
         featureType:
           MY_MAPS_ICON_CATEGORIES[iconNumber] ?? extendedData[index]?.['mwm:featureTypes'],
