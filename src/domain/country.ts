@@ -12,15 +12,26 @@ export interface Country {
 
 const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
 
-/** Normalized names in common use that are not substrings of the CLDR name. */
+/** Normalized names in common use that differ from the CLDR name. */
 const COUNTRY_ALIASES: Record<string, string[]> = {
   AE: ['uae'],
+  CD: ['democratic republic of the congo', 'dr congo', 'drc'],
+  CG: ['republic of the congo'],
   CI: ['ivory coast'],
+  CV: ['cabo verde'],
   CZ: ['czech republic'],
   GB: ['uk', 'great britain', 'england', 'scotland', 'wales', 'northern ireland'],
+  KR: ['korea', 'republic of korea'],
+  MM: ['myanmar', 'burma'],
+  MO: ['macau'],
   NL: ['holland'],
+  SZ: ['swaziland'],
+  TC: ['turks and caicos'],
+  TL: ['east timor'],
   TR: ['turkey'],
   US: ['usa', 'united states of america'],
+  VA: ['vatican', 'holy see'],
+  VN: ['viet nam'],
 };
 
 function getFlagEmoji(code: string): string {
@@ -51,19 +62,29 @@ export function getCountry(code: string | null): Country | null {
   return code === null ? null : (COUNTRIES_BY_CODE.get(code) ?? null);
 }
 
-function getNormalizedNames({ code, normalizedName }: Country): string[] {
-  return [code.toLowerCase(), normalizedName, ...(COUNTRY_ALIASES[code] ?? [])];
+/** Makes "St. Kitts & Nevis" equal "Saint Kitts and Nevis", and "the Gambia" equal "Gambia". */
+function getCountryKey(name: string): string {
+  return normalizeSearchText(name)
+    .replace(/\bst\.? /, 'saint ')
+    .replace('&', 'and')
+    .replace(/\bthe |\./g, '')
+    .replace(/[\s-]+/g, ' ')
+    .trim();
 }
 
-const COUNTRIES_BY_NAME = new Map(
+function getNormalizedNames({ code, name, normalizedName }: Country): string[] {
+  return [code.toLowerCase(), normalizedName, getCountryKey(name), ...(COUNTRY_ALIASES[code] ?? [])];
+}
+
+const COUNTRIES_BY_KEY = new Map(
   COUNTRIES.flatMap((country) =>
-    getNormalizedNames(country).map((name) => [name, country] as const),
+    getNormalizedNames(country).map((name) => [getCountryKey(name), country] as const),
   ),
 );
 
 /** Returns the country whose code, English name or alias equals `text`. */
 export function findCountry(text: string): Country | null {
-  return COUNTRIES_BY_NAME.get(normalizeSearchText(text.trim())) ?? null;
+  return COUNTRIES_BY_KEY.get(getCountryKey(text)) ?? null;
 }
 
 /** Returns the matching countries: an exact match, then prefix matches, then the rest A–Z. */
