@@ -29,6 +29,7 @@ test.each([
   'https://osmand.net/go?lat=48.8584&lon=2.2945&z=15',
   'geo:48.8584,2.2945,35;u=10',
   'GEO:48.8584,2.2945?z=16',
+  '48.8584, 2.2945.',
 ])('%s gives coordinates without a name', (text) => {
   expect(parseLocationText(text)).toMatchObject({
     name: null,
@@ -54,6 +55,12 @@ test.each([
     lat: 48.8584,
     lng: 2.2945,
   });
+});
+
+test.each(['ルーヴル・美術館', 'Le Louvre'])('a link with the unescaped name %s keeps its pin', (name) => {
+  const link = `https://www.google.com/maps/place/${name}/@48.9,2.3,17z/data=!8m2!3d48.8606!4d2.3376`;
+
+  expect(parseLocationText(link)).toMatchObject({ name, lat: 48.8606, lng: 2.3376 });
 });
 
 test.each([

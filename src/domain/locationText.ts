@@ -7,6 +7,7 @@ import { sanitizeLine } from './text';
 
 // To the end of the line, because apps leave the spaces in a label unescaped.
 const APP_URI_PATTERN = /\b(?:geo:[-+\d]|maps:(?:\/\/)?\?).*/i;
+const GOOGLE_PLACE_SEGMENT_PATTERN = /\/maps\/place\/[^/\n]+\/(?=@|data=)/;
 const SURROUNDING_PUNCTUATION = /^[ .,:)>–—-]+| ?[,:(<–—-]$/g;
 
 export interface LocationText {
@@ -29,6 +30,13 @@ function findUrls(text: string): { value: string; href: string }[] {
     : [];
 }
 
+/** Some browsers copy a link unescaped, and a space or "・" in the place's name would end it. */
+function escapePlaceName(text: string): string {
+  return text.replace(GOOGLE_PLACE_SEGMENT_PATTERN, (segment) =>
+    segment.replace(/[\s・]/g, encodeURIComponent),
+  );
+}
+
 export function containsLink(text: string): boolean {
   return findUrls(text).length > 0;
 }
@@ -39,7 +47,8 @@ export function findMapUrl(text: string): string | null {
 }
 
 /** Reads a map link, coordinates, a name, or a shared message that combines them. */
-export function parseLocationText(text: string): LocationText {
+export function parseLocationText(pastedText: string): LocationText {
+  const text = escapePlaceName(pastedText);
   const urls = findUrls(text);
   const links = urls.flatMap(({ href }) => parseMapLink(href) ?? []);
   const link =

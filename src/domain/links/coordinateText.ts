@@ -73,6 +73,7 @@ function combineAngles(first: Angle, second: Angle): Coordinates | null {
 function findCandidatePairs(text: string): Coordinates[] {
   if (text.length > MAX_TEXT_LENGTH) return [];
   const pairText = normalizeSymbols(text)
+    .replace(/[.,;]$/, '')
     .replace(/^[([] ?(.*?) ?[)\]]$/, '$1')
     .replace(LABELED_PAIR_PATTERN, '$1; $2');
   // "7 11" is a name.

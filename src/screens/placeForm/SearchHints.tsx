@@ -22,7 +22,7 @@ export function SearchHints(): ReactNode {
         icon="shield-checkmark-outline"
         iconColor="accent"
         title="Nothing is sent as you type"
-        subtitle="A search sends your words and your rough area, and nothing else."
+        subtitle="A search sends your words, your language and your rough area."
       />
     </RowGroup>
   );
