@@ -35,7 +35,7 @@ export function PlaceFormScreen({ route }: StackScreenProps<'PlaceForm'>): React
 
 function PlaceForm({ savedPlace, params }: PlaceFormProps): ReactNode {
   const { form, submitForm } = usePlaceForm(savedPlace, params);
-  const formSearch = useFormSearch(form, params);
+  const formSearch = useFormSearch(form, savedPlace, params);
   const photo = useFormPhoto(form, savedPlace);
   const areFieldsVisible = formSearch.tab === 'manual' || formSearch.hasSelectedResult;
 

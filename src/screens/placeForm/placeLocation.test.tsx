@@ -177,3 +177,13 @@ describe('for an imported place without coordinates', () => {
     expect(queryPlaceRow('City Museum')).toBeNull();
   });
 });
+
+test('Find location keeps the name and category that the user chose', async () => {
+  await launchApp([createPlace({ name: 'Rooftop drinks', category: 'bar' })]);
+  await openPlace('Rooftop drinks');
+  await pressButton(/^Find location/);
+  await submitSearch('city museum');
+  await pressButton(/^City Museum, Museum/);
+
+  expect(await savePlace()).toMatchObject({ name: 'Rooftop drinks', category: 'bar', lat: 1.29 });
+});

@@ -9,7 +9,8 @@ import {
   readPastedLocation,
   type PastedLocation,
 } from '../../domain/links/pastedLocation';
-import type { SearchResult } from '../../domain/searchResult';
+import type { Place } from '../../domain/place';
+import { mergeResultLocation, type SearchResult } from '../../domain/searchResult';
 import { usePlaceSearch, type PlaceSearch } from '../../hooks/usePlaceSearch';
 import { useServices } from '../../hooks/useServices';
 import type { PlaceFormParams } from '../../types/routes';
@@ -51,7 +52,7 @@ function getInitialTab({ placeId, initialFields, initialQuery }: PlaceFormParams
 }
 
 /** The state of the Search tab, and the switch to Manual when search is unavailable. */
-export function useFormSearch(form: PlaceFormApi, params: PlaceFormParams): FormSearch {
+export function useFormSearch(form: PlaceFormApi, savedPlace: Place | null, params: PlaceFormParams): FormSearch {
   const { network } = useServices();
   const openPinPicker = usePinPicker(form);
   const [tab, setActiveTab] = useState(getInitialTab(params));
@@ -157,7 +158,9 @@ export function useFormSearch(form: PlaceFormApi, params: PlaceFormParams): Form
     // An imported place keeps its id, so that importing its file again does not add it twice.
     const currentId = form.getValues('externalId');
     const externalId = isImportedExternalId(currentId) ? currentId : result.externalId;
-    setFormValues(form, { ...result, externalId, source: 'search' });
+    // Only Find location opens a saved place with a query.
+    const fields = savedPlace && params.initialQuery ? mergeResultLocation(savedPlace, result) : result;
+    setFormValues(form, { ...fields, externalId, source: 'search' });
     setCopiedQuery('');
     setHasSelectedResult(true);
   }
