@@ -186,6 +186,13 @@ describe.each(['PlaceForm', 'PlaceDetail'])('the switch on %s', (routeName) => {
     expect(getSwitch(PLACE_SWITCH)).toHaveTextContent(/add a pin/i);
   });
 
+  test('is disabled with a hint when the place is visited', async () => {
+    await openScreen(createReminderPlace({ visited: true }));
+
+    expect(getSwitch(PLACE_SWITCH)).toBeDisabled();
+    expect(getSwitch(PLACE_SWITCH)).toHaveTextContent(/Off for visited places/);
+  });
+
   test('offers to turn on the master switch', async () => {
     await openScreen(createPlace(LISBON));
 

@@ -1,6 +1,8 @@
 import type { ReminderRequirement, ReminderStatus } from '../reminder';
 import { formatCount, formatList } from './format';
 
+export const VISITED_REMINDER_HINT = 'Off for visited places';
+
 const WALKING_SPEED_M_PER_MINUTE = 80;
 
 const REQUIREMENT_NAMES: Record<ReminderRequirement, string> = {

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 
 import { PlaceReminderSwitch } from '../../components/reminders/PlaceReminderSwitch';
 import { formatDistance } from '../../domain/formatting/format';
+import { VISITED_REMINDER_HINT } from '../../domain/formatting/reminderText';
 import { hasCoordinates } from '../../domain/geo';
 import { hasActiveReminder, type Place } from '../../domain/place';
 import { reportFailure } from '../../hooks/toast';
 import { useServices } from '../../hooks/useServices';
 
 function getDisabledReason(place: Place): string | null {
-  if (place.visited) return 'Off for visited places';
+  if (place.visited) return VISITED_REMINDER_HINT;
   return hasCoordinates(place) ? null : 'Edit this place and add a pin first';
 }
 

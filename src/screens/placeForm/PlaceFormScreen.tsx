@@ -56,7 +56,7 @@ function PlaceForm({ savedPlace, params }: PlaceFormProps): ReactNode {
             <>
               <NoteField />
               <PhotoField photo={photo} />
-              <ReminderField />
+              <ReminderField isVisited={savedPlace?.visited ?? false} />
             </>
           )}
         </ScreenContent>
