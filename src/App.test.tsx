@@ -4,6 +4,7 @@ import { createPlace } from '../test/support/factories';
 import { createTestDevice, renderApp } from '../test/support/renderApp';
 import {
   navigateTo,
+  performAction,
   pressButton,
   pressControl,
   queryPlaceRow,
@@ -83,4 +84,15 @@ test.each([
   await navigateTo(routeName, params);
 
   expect(navigationRef.getCurrentOptions()).toMatchObject({ fullScreenGestureEnabled: false });
+});
+
+test('after a background launch, the theme is applied when the app becomes active', async () => {
+  const device = createTestDevice();
+  device.appState.setStatus('background');
+  await renderApp({ device, settings: { theme: 'dark' } });
+  const applyTheme = jest.spyOn(device.systemUi, 'applyTheme');
+
+  await performAction(() => device.appState.setStatus('active'));
+
+  expect(applyTheme).toHaveBeenCalledWith('dark', expect.any(String));
 });
