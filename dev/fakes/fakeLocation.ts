@@ -14,6 +14,8 @@ interface FakeLocationState extends FakePermissionState {
   hasPlayServices: boolean;
   /** While false, `getCurrentPosition` never settles. */
   hasSignal: boolean;
+  /** While true, as on Android without a network, only a `high` accuracy request settles. */
+  isGpsOnly: boolean;
   /** The true position of the device. */
   position: Coordinates;
   accuracyM: number;
@@ -33,6 +35,7 @@ export function createFakeLocation(clock: Clock): FakeLocation {
     areServicesEnabled: true,
     hasPlayServices: true,
     hasSignal: true,
+    isGpsOnly: false,
     position: INITIAL_POSITION,
     accuracyM: 0,
     lastFix: null,
@@ -65,13 +68,14 @@ export function createFakeLocation(clock: Clock): FakeLocation {
       return isFresh ? lastFix.position : null;
     },
 
-    async getCurrentPosition() {
+    async getCurrentPosition(accuracy) {
       assertPermission();
-      const { areServicesEnabled, hasPlayServices, hasSignal, position, accuracyM } =
+      const { areServicesEnabled, hasPlayServices, hasSignal, isGpsOnly, position, accuracyM } =
         state.getState();
       if (!areServicesEnabled) throw new Error('Location services are disabled');
       if (!hasPlayServices) throw new Error('LocationServices.API is not available on this device');
-      if (!hasSignal) return new Promise<never>(() => undefined);
+      if (!hasSignal || (isGpsOnly && accuracy !== 'high'))
+        return new Promise<never>(() => undefined);
       const lastFix = { position: { ...position, accuracyM }, timeMs: clock.now().getTime() };
       state.setState({ lastFix });
       return lastFix.position;

@@ -49,13 +49,19 @@ test('getLastKnownPosition returns null when the system has no position', async 
   expect(await location.getLastKnownPosition(5000)).toBeNull();
 });
 
-test('getCurrentPosition never shows the settings dialog', async () => {
-  Location.getCurrentPositionAsync.mockResolvedValue(LOCATION_OBJECT);
+test.each([
+  ['balanced', Location.Accuracy.Balanced],
+  ['high', Location.Accuracy.High],
+])(
+  'getCurrentPosition requests %s accuracy without the settings dialog',
+  async (name, accuracy) => {
+    Location.getCurrentPositionAsync.mockResolvedValue(LOCATION_OBJECT);
 
-  await location.getCurrentPosition();
+    await location.getCurrentPosition(name);
 
-  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({
-    accuracy: Location.Accuracy.Balanced,
-    mayShowUserSettingsDialog: false,
-  });
-});
+    expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({
+      accuracy,
+      mayShowUserSettingsDialog: false,
+    });
+  },
+);

@@ -24,9 +24,9 @@ export const location: LocationProvider = {
     return lastKnownLocation && parsePosition(lastKnownLocation);
   },
 
-  async getCurrentPosition() {
+  async getCurrentPosition(accuracy) {
     const currentLocation = await Location.getCurrentPositionAsync({
-      accuracy: Location.Accuracy.Balanced,
+      accuracy: accuracy === 'high' ? Location.Accuracy.High : Location.Accuracy.Balanced,
       // Android's dialog needs an activity, and a background task has none.
       mayShowUserSettingsDialog: false,
     });

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 
+import { formatDistance } from '../domain/formatting/format';
 import type { Coordinates } from '../domain/geo';
+import { isAccurate } from '../services/positionService';
 import { showErrorToast } from './toast';
 import { useStores } from './useAppStore';
 import { useConfirmation } from './useConfirmation';
 import { useOpenSystemSettings } from './useOpenSystemSettings';
+import { useServices } from './useServices';
 
 interface PositionRequest {
   isPending: boolean;
@@ -12,7 +15,9 @@ interface PositionRequest {
   requestPosition: () => Promise<Coordinates | null>;
 }
 
-export function usePositionRequest(): PositionRequest {
+/** With `needsAccuracy`, the user is told when the position is approximate. */
+export function usePositionRequest({ needsAccuracy = false } = {}): PositionRequest {
+  const { locale } = useServices();
   const openSystemSettings = useOpenSystemSettings();
   const stores = useStores();
   const requestConfirmation = useConfirmation();
@@ -38,8 +43,15 @@ export function usePositionRequest(): PositionRequest {
       return null;
     }
     if (result === 'unavailable') {
-      showErrorToast('Couldn’t find your location', 'Check that location is on, then try again.');
+      showErrorToast(
+        'Couldn’t find your location',
+        'Check that location is on, then try again outdoors.',
+      );
       return null;
+    }
+    if (needsAccuracy && !isAccurate(result)) {
+      const distance = formatDistance(result.accuracyM, locale.unitSystem);
+      showErrorToast('Your location is approximate', `It may be up to ${distance} off.`);
     }
     return result;
   }

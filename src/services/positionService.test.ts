@@ -55,6 +55,20 @@ test('without a signal it returns null before the 15 s limit of a background tas
   expect(await positionPromise).toBeNull();
 });
 
+test('getAccuratePosition works with GPS alone', async () => {
+  const { positionService } = createContext({ isGpsOnly: true });
+
+  expect(await positionService.getAccuratePosition()).toMatchObject(LISBON);
+});
+
+test('getAccuratePosition replaces a recent but approximate position', async () => {
+  const { location, positionService } = createContext({ accuracyM: 1500 });
+  await positionService.getPosition();
+  location.state.setState({ accuracyM: 10 });
+
+  expect(await positionService.getAccuratePosition()).toMatchObject({ accuracyM: 10 });
+});
+
 test('subscribers receive each obtained position', async () => {
   const { positionService } = createContext();
   const listener = jest.fn();

@@ -1,16 +1,24 @@
 import { MINUTE_MS, SECOND_MS } from '../constants/time';
 import { createEmitter, type Emitter } from '../domain/emitter';
-import type { LocationProvider, Position } from '../types/location';
+import type { LocationAccuracy, LocationProvider, Position } from '../types/location';
 import type { Clock } from '../types/system';
 
 const DEFAULT_MAX_AGE_MS = MINUTE_MS;
-// Android ends a background task after 15 s.
-const POSITION_TIMEOUT_MS = 8 * SECOND_MS;
+const MAX_ACCURATE_ERROR_M = 100;
 
+const TIMEOUTS_MS: Record<LocationAccuracy, number> = {
+  // Android ends a background task after 15 s.
+  balanced: 8 * SECOND_MS,
+  // Without a network, the first satellite fix is slow.
+  high: 30 * SECOND_MS,
+};
+
+/** Neither method prompts. Both return null without permission, location services or a timely fix. */
 export interface PositionService {
-  /** Never prompts. Returns null without permission, location services or a timely fix. */
   getPosition(maxAgeMs?: number): Promise<Position | null>;
-  /** Emits every position that `getPosition` obtains. */
+  /** For a request by the user. It uses GPS, so it works offline, but can still be approximate. */
+  getAccuratePosition(): Promise<Position | null>;
+  /** Emits every position that either method obtains. */
   subscribe: Emitter<Position>['subscribe'];
 }
 
@@ -19,29 +27,42 @@ interface PositionServiceOptions {
   clock: Clock;
 }
 
+export function isAccurate(position: Position): boolean {
+  return position.accuracyM <= MAX_ACCURATE_ERROR_M;
+}
+
 export function createPositionService({
   location,
   clock,
 }: PositionServiceOptions): PositionService {
   const positions = createEmitter<Position>();
 
-  function getCurrentPositionWithTimeout(): Promise<Position | null> {
+  function getCurrentPositionWithTimeout(accuracy: LocationAccuracy): Promise<Position | null> {
     return new Promise((resolve, reject) => {
-      const cancelTimer = clock.startTimer(() => resolve(null), POSITION_TIMEOUT_MS);
-      location.getCurrentPosition().then(resolve, reject).finally(cancelTimer);
+      const cancelTimer = clock.startTimer(() => resolve(null), TIMEOUTS_MS[accuracy]);
+      location.getCurrentPosition(accuracy).then(resolve, reject).finally(cancelTimer);
     });
+  }
+
+  async function getPosition(
+    accuracy: LocationAccuracy,
+    maxAgeMs: number,
+  ): Promise<Position | null> {
+    const position = await location
+      .getLastKnownPosition(maxAgeMs)
+      .then((lastPosition) =>
+        lastPosition && (accuracy === 'balanced' || isAccurate(lastPosition))
+          ? lastPosition
+          : getCurrentPositionWithTimeout(accuracy),
+      )
+      .catch(() => null);
+    if (position) positions.emit(position);
+    return position;
   }
 
   return {
     subscribe: positions.subscribe,
-
-    async getPosition(maxAgeMs = DEFAULT_MAX_AGE_MS) {
-      const position = await location
-        .getLastKnownPosition(maxAgeMs)
-        .then((lastKnownPosition) => lastKnownPosition ?? getCurrentPositionWithTimeout())
-        .catch(() => null);
-      if (position) positions.emit(position);
-      return position;
-    },
+    getPosition: (maxAgeMs = DEFAULT_MAX_AGE_MS) => getPosition('balanced', maxAgeMs),
+    getAccuratePosition: () => getPosition('high', DEFAULT_MAX_AGE_MS),
   };
 }

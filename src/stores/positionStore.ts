@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ignoreError } from '../domain/errors';
 import type { Coordinates } from '../domain/geo';
 import type { Services } from '../services/createServices';
+import type { LocationPermission, Position } from '../types/location';
 
 type PositionFailure = 'permissionDenied' | 'unavailable';
 
@@ -14,7 +15,7 @@ export interface PositionState {
   /** Reads the permission and the position without a prompt. Never rejects. */
   refreshPosition(): Promise<void>;
   /** Prompts for the permission if necessary. Never rejects. */
-  requestPosition(): Promise<Coordinates | PositionFailure>;
+  requestPosition(): Promise<Position | PositionFailure>;
   setMapCenter(mapCenter: Coordinates): void;
 }
 
@@ -29,13 +30,8 @@ export function createPositionStore({
       if (status === 'active') void get().refreshPosition();
     });
 
-    async function readPosition(isGranted: boolean): Promise<Coordinates | PositionFailure> {
-      if (!isGranted) {
-        set({ isPermissionGranted: false, position: null });
-        return 'permissionDenied';
-      }
-      set({ isPermissionGranted: true });
-      return (await positionService.getPosition()) ?? 'unavailable';
+    function recordPermission({ isGranted }: LocationPermission): void {
+      set({ isPermissionGranted: isGranted, position: isGranted ? get().position : null });
     }
 
     return {
@@ -47,12 +43,17 @@ export function createPositionStore({
       async refreshPosition() {
         // After a failure, the previous state stays until the app is next active.
         const permission = await location.getForegroundPermission().catch(ignoreError);
-        if (permission) await readPosition(permission.isGranted);
+        if (!permission) return;
+        recordPermission(permission);
+        if (permission.isGranted) await positionService.getPosition();
       },
 
       async requestPosition() {
         const permission = await location.requestForegroundPermission().catch(() => null);
-        return permission ? readPosition(permission.isGranted) : 'unavailable';
+        if (!permission) return 'unavailable';
+        recordPermission(permission);
+        if (!permission.isGranted) return 'permissionDenied';
+        return (await positionService.getAccuratePosition()) ?? 'unavailable';
       },
     };
   });

@@ -11,6 +11,9 @@ export interface Position extends Coordinates {
   accuracyM: number;
 }
 
+/** On Android, `balanced` relies on Wi-Fi and cell data, and only `high` turns on GPS. */
+export type LocationAccuracy = 'balanced' | 'high';
+
 /** Foreground location. */
 export interface LocationProvider {
   getForegroundPermission(): Promise<LocationPermission>;
@@ -19,5 +22,5 @@ export interface LocationProvider {
   /** Returns null when there is no position or it is older than `maxAgeMs`. */
   getLastKnownPosition(maxAgeMs: number): Promise<Position | null>;
   /** Rejects without permission or location services. Without a signal it may never settle. */
-  getCurrentPosition(): Promise<Position>;
+  getCurrentPosition(accuracy: LocationAccuracy): Promise<Position>;
 }

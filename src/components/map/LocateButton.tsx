@@ -10,7 +10,7 @@ interface LocateButtonProps {
 }
 
 export function LocateButton({ label, onLocate }: LocateButtonProps): ReactNode {
-  const { isPending, requestPosition } = usePositionRequest();
+  const { isPending, requestPosition } = usePositionRequest({ needsAccuracy: true });
 
   async function locateUser(): Promise<void> {
     const position = await requestPosition();

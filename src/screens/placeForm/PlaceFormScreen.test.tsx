@@ -95,12 +95,6 @@ test('typed coordinates leave the country unset', async () => {
   expect(await getAddedPlaces()).toMatchObject([{ lat: 48.8584, lng: 2.2945, countryCode: null }]);
 });
 
-test('Use my location fills the coordinates', async () => {
-  await pressButton('Use my location');
-
-  expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('38.71390, -9.13340');
-});
-
 describe('with the name and position of a saved place', () => {
   beforeEach(async () => {
     await enterText('Name', 'viewpoint');

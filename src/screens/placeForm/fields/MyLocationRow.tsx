@@ -7,11 +7,14 @@ import { setFormValues, usePlaceFormContext } from '../formValues';
 
 export function MyLocationRow(): ReactNode {
   const form = usePlaceFormContext();
-  const { isPending, requestPosition } = usePositionRequest();
+  const { isPending, requestPosition } = usePositionRequest({ needsAccuracy: true });
 
   async function fillCoordinates(): Promise<void> {
+    const previousLat = form.getValues('lat');
     const position = await requestPosition();
-    if (position) setFormValues(form, { lat: position.lat, lng: position.lng });
+    // A slow fix must not replace a pin that the user has set meanwhile.
+    if (!position || form.getValues('lat') !== previousLat) return;
+    setFormValues(form, { lat: position.lat, lng: position.lng });
   }
 
   return (

@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import { LISBON } from '../../../../test/support/factories';
+import { renderApp } from '../../../../test/support/renderApp';
+import {
+  enterText,
+  performAction,
+  pressButton,
+  selectTab,
+} from '../../../../test/support/userActions';
+
+let location;
+
+beforeEach(async () => {
+  ({ location } = (await renderApp()).device);
+  await pressButton('Add a place');
+  await selectTab('Manual');
+});
+
+test('Use my location fills the coordinates', async () => {
+  await pressButton('Use my location');
+
+  expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('38.71390, -9.13340');
+});
+
+test('an approximate position is reported with its error', async () => {
+  location.state.setState({ accuracyM: 800 });
+
+  await pressButton('Use my location');
+
+  expect(screen.getByText(/It may be up to 800\sm off/)).toBeOnTheScreen();
+});
+
+test('a late position does not replace coordinates that were typed meanwhile', async () => {
+  let resolvePosition;
+  const positionPromise = new Promise((resolve) => (resolvePosition = resolve));
+  jest.spyOn(location, 'getCurrentPosition').mockReturnValue(positionPromise);
+  await pressButton('Use my location');
+  await enterText('Coordinates', '48.8584, 2.2945');
+
+  await performAction(() => resolvePosition({ ...LISBON, accuracyM: 5 }));
+
+  expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue(/^48\.8584/);
+});
