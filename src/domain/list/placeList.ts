@@ -38,6 +38,8 @@ export interface PlaceCounts {
 /** `entries` must be in index order, which is the country order. */
 export type SortEntries = (entries: PlaceEntry[]) => PlaceEntry[];
 
+type GetRank = (place: Place) => number;
+
 interface RankedEntry {
   entry: PlaceEntry;
   rank: number;
@@ -47,17 +49,23 @@ function compareRankedEntries(left: RankedEntry, right: RankedEntry): number {
   return left.rank - right.rank || compareEntries(left.entry, right.entry);
 }
 
+/** Sorts indices, so that a comparison reads one compact array instead of two scattered objects. */
+function rankEntries(entries: PlaceEntry[], getRank: GetRank): RankedEntry[] {
+  const ranks = entries.map(({ place }) => getRank(place));
+  return [...ranks.keys()]
+    .sort((left, right) => (ranks[left] ?? 0) - (ranks[right] ?? 0) || left - right)
+    .map((index) => ({ entry: entries[index], rank: ranks[index] }) as RankedEntry);
+}
+
 /** The sorter keeps its last result, so that it ranks only the entries that changed since. */
-function createRankSorter(getRank: (place: Place) => number): SortEntries {
+function createRankSorter(getRank: GetRank): SortEntries {
   let previousEntries: PlaceEntry[] = [];
   let rankedEntries: RankedEntry[] = [];
   return (entries) => {
     const { removedItems, addedItems } = diffSorted(previousEntries, entries, compareEntries);
     const removedEntries = new Set(removedItems);
     const keptEntries = rankedEntries.filter(({ entry }) => !removedEntries.has(entry));
-    const newEntries = addedItems
-      .map((entry) => ({ entry, rank: getRank(entry.place) }))
-      .sort(compareRankedEntries);
+    const newEntries = rankEntries(addedItems, getRank);
     previousEntries = entries;
     rankedEntries = mergeSorted(keptEntries, newEntries, compareRankedEntries);
     return rankedEntries.map(({ entry }) => entry);

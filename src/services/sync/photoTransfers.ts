@@ -97,10 +97,13 @@ export async function uploadPhotos(
 /** A photo that is missing or incomplete on the server is left to a later sync. */
 export async function downloadPhotos(
   context: SyncContext,
+  photos: Photo[],
   remotePhotos: RemotePhotos,
 ): Promise<SyncErrorCode | null> {
   const { client, photoFiles, syncRepository } = context;
   const localPhotoIds = new Set(await photoFiles.listPhotoIds());
+  if (photos.every((photo) => localPhotoIds.has(photo.id))) return null;
+  // The rows are read again, because the user can have removed a photo since the merge.
   const pendingPhotos = (await syncRepository.getReferencedPhotos()).filter(
     (photo) => !localPhotoIds.has(photo.id) && isIntactOnServer(photo, remotePhotos),
   );

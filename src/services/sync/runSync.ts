@@ -73,9 +73,9 @@ async function attemptSync(context: SyncContext): Promise<SyncResult> {
   if (photoUpload.hasTransferred) state = await downloadAndMerge(context);
   const hasUploadedRecords = await uploadRecords(context, state);
 
-  const { remote, remotePhotos, removedPhotoIds } = state;
+  const { photos, remote, remotePhotos, removedPhotoIds } = state;
   const deleteErrorCode = await deleteRemotePhotos(context, remotePhotos, removedPhotoIds);
-  const downloadErrorCode = await downloadPhotos(context, remotePhotos);
+  const downloadErrorCode = await downloadPhotos(context, photos, remotePhotos);
 
   const isEtagReliable = !hasUploadedRecords && !remote.download?.isEtagAmbiguous;
   return {
