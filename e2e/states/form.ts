@@ -83,6 +83,24 @@ export const states: ScreenState[] = [
     getSubject: (page) => getAlert(page, 'This place has been deleted'),
   },
   {
+    name: 'edit-visited',
+    appOptions: { seed: 'sample' },
+    setUp: (page) => editPlace(page, 'Kissa Madoka'),
+    getSubject: (page) => page.getByRole('switch', { name: 'Remind me nearby' }),
+  },
+  {
+    name: 'approximate-location',
+    isTransient: true,
+    async setUp(page) {
+      await page.evaluate(() =>
+        window.someplace.fakes.location.state.setState({ accuracyM: 2000 }),
+      );
+      await openManualTab(page);
+      await pressButton(page, 'Use my location');
+    },
+    getSubject: (page) => getAlert(page, 'Your location is approximate'),
+  },
+  {
     name: 'country-picker',
     async setUp(page) {
       await openManualTab(page);
