@@ -11,6 +11,7 @@ test.each([
   ['cote', 'CI'],
   ['ger', 'DE'],
   ['saint lu', 'LC'],
+  ['The Bahamas', 'BS'],
 ])('the first result for "%s" is %s', (query, expectedCode) => {
   expect(searchCountries(query)[0].code).toBe(expectedCode);
 });

@@ -96,6 +96,6 @@ export function searchCountries(query: string): Country[] {
     return country.normalizedName.startsWith(terms.join(' ')) ? 1 : 2;
   }
   return COUNTRIES.filter((country) =>
-    matchesAllTerms(getNormalizedNames(country).join('\n'), terms),
+    country === exactMatch || matchesAllTerms(getNormalizedNames(country).join('\n'), terms),
   ).sort((left, right) => getRank(left) - getRank(right));
 }

@@ -53,6 +53,7 @@ test('the address, city, country and visited columns fill their fields', async (
 
 test.each([
   ['12 London Road', 'London', '12 London Road, London'],
+  ['Lisbon, Portugal', 'Lisbon', 'Lisbon, Portugal'],
   ['Via Roma', 'Roma', 'Via Roma, Roma'],
   ['Opernring 7, Wien', 'Wien', 'Opernring 7, Wien'],
   ['Opernring 7 1010 Wien', 'Wien', 'Opernring 7 1010 Wien'],

@@ -69,7 +69,8 @@ function parseAngleCells({ lat = '', lng = '' }: RowFields): Coordinates | null 
 
 function formatAddress({ address = '', city = '' }: RowFields): string {
   // "12 London Road" does not state the city.
-  const hasCity = address === city || address.replace(STREET_PATTERN, '').includes(city);
+  const [firstPart = ''] = address.split(',');
+  const hasCity = firstPart.replace(/\d/g, '').trim() === city || address.replace(STREET_PATTERN, '').includes(city);
   return hasCity ? address : [address, city].filter(Boolean).join(', ');
 }
 

@@ -30,6 +30,7 @@ test.each([
   ['the note', 'laksa', 'Noodle Bar'],
   ['the country name', 'germany', 'Café Luitpold'],
   ['several fields in any order', ' singapore  laksa noodle ', 'Noodle Bar'],
+  ['fields that commas separate', 'Brienner Straße 11, Germany', 'Café Luitpold'],
   ['punctuation as plain text', '(100%', 'Night Owl (100%)'],
 ])('a query matches %s', (_description, query, expectedName) => {
   expect(getMatchingNames({ query })).toEqual([expectedName]);
