@@ -140,13 +140,16 @@ describe('with several queries in one form', () => {
     await pressButton('Search');
   }
 
-  test('Add it by hand drops the fields of an earlier result', async () => {
+  test.each([
+    ['Add it by hand', () => pressButton('Add it by hand')],
+    ['the Manual tab', () => selectTab('Manual')],
+  ])('%s drops the fields of an earlier result', async (_, switchToManual) => {
     await submitQuery('city museum');
     await pressButton(/^City Museum/);
     await pressButton('Choose another result');
     await submitQuery('Night Owl');
 
-    await pressButton('Add it by hand');
+    await switchToManual();
     await pressButton('Save');
 
     expect(await getAddedPlaces()).toMatchObject([{ ...DEFAULT_PLACE_FIELDS, name: 'Night Owl' }]);

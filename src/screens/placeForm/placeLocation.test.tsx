@@ -102,6 +102,16 @@ describe('in a new place', () => {
     });
   });
 
+  test('a link in the search field keeps a typed name', async () => {
+    await selectTab('Manual');
+    await enterText('Name', 'Picnic spot');
+    await selectTab('Search');
+
+    await enterText(SEARCH_FIELD, PIN_LINK);
+
+    expect(await savePlace()).toMatchObject({ name: 'Picnic spot', lat: 48.8584 });
+  });
+
   test('a link in the coordinates field keeps a typed name', async () => {
     await selectTab('Manual');
     await enterText('Name', 'Picnic spot');

@@ -61,25 +61,29 @@ export function useFormSearch(form: PlaceFormApi, savedPlace: Place | null, para
   const [isSearchUnavailable, setIsSearchUnavailable] = useState(false);
   const [pastedLocation, setPastedLocation] = useState<PastedLocation | null>(null);
   const [searchBias, setSearchBias] = useState(params.searchBias);
-  const [copiedQuery, setCopiedQuery] = useState('');
+  const [suggestedName, setSuggestedName] = useState('');
+  const [selectedResultQuery, setSelectedResultQuery] = useState('');
 
-  /** Replaces only an empty name or one that was copied from an earlier query. */
-  function copyQueryToName(): void {
-    const name = query.trim();
-    if (name === '' || !['', copiedQuery].includes(form.getValues('name'))) return;
+  /** Replaces only an empty name or an earlier suggestion, never one that the user typed. */
+  function suggestName(name: string | null): void {
+    if (!name || !['', suggestedName].includes(form.getValues('name'))) return;
     setFormValues(form, { name });
-    setCopiedQuery(name);
-  }
-
-  function setTab(nextTab: FormTab): void {
-    if (nextTab === 'manual') copyQueryToName();
-    setActiveTab(nextTab);
+    setSuggestedName(name);
   }
 
   /** Removes the fields that an earlier result supplied. A saved place keeps its fields. */
   function discardEarlierResult(): void {
     const hasResult = !params.placeId && form.getValues('source') === 'search';
     if (hasResult) setFormValues(form, NO_SEARCH_RESULT);
+  }
+
+  function setTab(nextTab: FormTab): void {
+    if (nextTab === 'manual' && query.trim() !== '') {
+      // A new query means another place, which must not inherit the result's pin and address.
+      if (query !== selectedResultQuery) discardEarlierResult();
+      suggestName(query.trim());
+    }
+    setActiveTab(nextTab);
   }
 
   function enterQueryManually(): void {
@@ -96,8 +100,7 @@ export function useFormSearch(form: PlaceFormApi, savedPlace: Place | null, para
 
   function fillLocatedPlace(location: PastedLocation): void {
     discardEarlierResult();
-    // In a new place, the link's name replaces that of an earlier link.
-    if (!params.placeId && location.name) setFormValues(form, { name: location.name });
+    suggestName(location.name);
     setFormValues(form, getPastedFields(location, form.getValues()));
     Keyboard.dismiss();
     setQueryText('');
@@ -161,7 +164,8 @@ export function useFormSearch(form: PlaceFormApi, savedPlace: Place | null, para
     // Only Find location opens a saved place with a query.
     const fields = savedPlace && params.initialQuery ? mergeResultLocation(savedPlace, result) : result;
     setFormValues(form, { ...fields, externalId, source: 'search' });
-    setCopiedQuery('');
+    setSuggestedName('');
+    setSelectedResultQuery(query);
     setHasSelectedResult(true);
   }
 
