@@ -73,7 +73,12 @@ function getCountryKey(name: string): string {
 }
 
 function getNormalizedNames({ code, name, normalizedName }: Country): string[] {
-  return [code.toLowerCase(), normalizedName, getCountryKey(name), ...(COUNTRY_ALIASES[code] ?? [])];
+  return [
+    code.toLowerCase(),
+    normalizedName,
+    getCountryKey(name),
+    ...(COUNTRY_ALIASES[code] ?? []),
+  ];
 }
 
 const COUNTRIES_BY_KEY = new Map(
@@ -95,7 +100,8 @@ export function searchCountries(query: string): Country[] {
     if (country === exactMatch) return 0;
     return country.normalizedName.startsWith(terms.join(' ')) ? 1 : 2;
   }
-  return COUNTRIES.filter((country) =>
-    country === exactMatch || matchesAllTerms(getNormalizedNames(country).join('\n'), terms),
+  return COUNTRIES.filter(
+    (country) =>
+      country === exactMatch || matchesAllTerms(getNormalizedNames(country).join('\n'), terms),
   ).sort((left, right) => getRank(left) - getRank(right));
 }

@@ -57,11 +57,14 @@ test.each([
   });
 });
 
-test.each(['ルーヴル・美術館', 'Le Louvre'])('a link with the unescaped name %s keeps its pin', (name) => {
-  const link = `https://www.google.com/maps/place/${name}/@48.9,2.3,17z/data=!8m2!3d48.8606!4d2.3376`;
+test.each(['ルーヴル・美術館', 'Le Louvre'])(
+  'a link with the unescaped name %s keeps its pin',
+  (name) => {
+    const link = `https://www.google.com/maps/place/${name}/@48.9,2.3,17z/data=!8m2!3d48.8606!4d2.3376`;
 
-  expect(parseLocationText(link)).toMatchObject({ name, lat: 48.8606, lng: 2.3376 });
-});
+    expect(parseLocationText(link)).toMatchObject({ name, lat: 48.8606, lng: 2.3376 });
+  },
+);
 
 test.each([
   'https://www.google.com/maps/@48.8584,2.2945,17z',

@@ -42,7 +42,9 @@ export function normalizeSearchText(text: string): string {
 }
 
 export function parseSearchTerms(query: string): string[] {
-  return normalizeSearchText(query).split(/[\s,，、]+/).filter(Boolean);
+  return normalizeSearchText(query)
+    .split(/[\s,，、]+/)
+    .filter(Boolean);
 }
 
 export function matchesAllTerms(normalizedText: string, terms: string[]): boolean {

@@ -35,7 +35,7 @@ export function usePositionRequest({ needsAccuracy = false } = {}): PositionRequ
 
   async function requestPosition(): Promise<Coordinates | null> {
     setIsPending(true);
-    const result = await stores.position.getState().requestPosition();
+    const result = await stores.position.getState().requestPosition({ needsAccuracy });
     setIsPending(false);
 
     if (result === 'permissionDenied') {

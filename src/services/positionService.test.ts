@@ -55,18 +55,32 @@ test('without a signal it returns null before the 15 s limit of a background tas
   expect(await positionPromise).toBeNull();
 });
 
-test('getAccuratePosition works with GPS alone', async () => {
+test('getGpsPosition works with GPS alone', async () => {
   const { positionService } = createContext({ isGpsOnly: true });
 
-  expect(await positionService.getAccuratePosition()).toMatchObject(LISBON);
+  expect(await positionService.getGpsPosition()).toMatchObject(LISBON);
 });
 
-test('getAccuratePosition replaces a recent but approximate position', async () => {
+test('needsAccuracy replaces a recent but approximate position', async () => {
   const { location, positionService } = createContext({ accuracyM: 1500 });
   await positionService.getPosition();
   location.state.setState({ accuracyM: 10 });
 
-  expect(await positionService.getAccuratePosition()).toMatchObject({ accuracyM: 10 });
+  expect(await positionService.getGpsPosition({ needsAccuracy: true })).toMatchObject({
+    accuracyM: 10,
+  });
+});
+
+test('needsAccuracy keeps a recent approximate position when GPS gives no fix', async () => {
+  const { clock, location, positionService } = createContext({ accuracyM: 1500 });
+  await positionService.getPosition();
+  location.state.setState({ hasSignal: false });
+
+  const positionPromise = positionService.getGpsPosition({ needsAccuracy: true });
+  await flushPromises();
+  clock.advanceTime(30 * SECOND_MS);
+
+  expect(await positionPromise).toMatchObject({ accuracyM: 1500 });
 });
 
 test('subscribers receive each obtained position', async () => {

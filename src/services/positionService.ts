@@ -13,11 +13,21 @@ const TIMEOUTS_MS: Record<LocationAccuracy, number> = {
   high: 30 * SECOND_MS,
 };
 
+export interface PositionOptions {
+  maxAgeMs?: number;
+  /** Tries to replace a recent position that is approximate. */
+  needsAccuracy?: boolean;
+}
+
+interface PositionQuery extends PositionOptions {
+  accuracy: LocationAccuracy;
+}
+
 /** Neither method prompts. Both return null without permission, location services or a timely fix. */
 export interface PositionService {
   getPosition(maxAgeMs?: number): Promise<Position | null>;
-  /** For a request by the user. It uses GPS, so it works offline, but can still be approximate. */
-  getAccuratePosition(): Promise<Position | null>;
+  /** For the foreground. Without a recent position it turns on GPS, so it works offline. */
+  getGpsPosition(options?: PositionOptions): Promise<Position | null>;
   /** Emits every position that either method obtains. */
   subscribe: Emitter<Position>['subscribe'];
 }
@@ -38,31 +48,34 @@ export function createPositionService({
   const positions = createEmitter<Position>();
 
   function getCurrentPositionWithTimeout(accuracy: LocationAccuracy): Promise<Position | null> {
-    return new Promise((resolve, reject) => {
+    return new Promise((resolve) => {
       const cancelTimer = clock.startTimer(() => resolve(null), TIMEOUTS_MS[accuracy]);
-      location.getCurrentPosition(accuracy).then(resolve, reject).finally(cancelTimer);
+      location
+        .getCurrentPosition(accuracy)
+        .then(resolve, () => resolve(null))
+        .finally(cancelTimer);
     });
   }
 
-  async function getPosition(
-    accuracy: LocationAccuracy,
-    maxAgeMs: number,
-  ): Promise<Position | null> {
-    const position = await location
-      .getLastKnownPosition(maxAgeMs)
-      .then((lastPosition) =>
-        lastPosition && (accuracy === 'balanced' || isAccurate(lastPosition))
-          ? lastPosition
-          : getCurrentPositionWithTimeout(accuracy),
-      )
-      .catch(() => null);
+  async function readPosition({
+    accuracy,
+    maxAgeMs = DEFAULT_MAX_AGE_MS,
+    needsAccuracy,
+  }: PositionQuery): Promise<Position | null> {
+    const lastPosition = await location.getLastKnownPosition(maxAgeMs);
+    if (lastPosition && (!needsAccuracy || isAccurate(lastPosition))) return lastPosition;
+    return (await getCurrentPositionWithTimeout(accuracy)) ?? lastPosition;
+  }
+
+  async function getPosition(query: PositionQuery): Promise<Position | null> {
+    const position = await readPosition(query).catch(() => null);
     if (position) positions.emit(position);
     return position;
   }
 
   return {
     subscribe: positions.subscribe,
-    getPosition: (maxAgeMs = DEFAULT_MAX_AGE_MS) => getPosition('balanced', maxAgeMs),
-    getAccuratePosition: () => getPosition('high', DEFAULT_MAX_AGE_MS),
+    getPosition: (maxAgeMs) => getPosition({ accuracy: 'balanced', maxAgeMs }),
+    getGpsPosition: (options) => getPosition({ ...options, accuracy: 'high' }),
   };
 }

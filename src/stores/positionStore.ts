@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ignoreError } from '../domain/errors';
 import type { Coordinates } from '../domain/geo';
 import type { Services } from '../services/createServices';
+import type { PositionOptions } from '../services/positionService';
 import type { LocationPermission, Position } from '../types/location';
 
 type PositionFailure = 'permissionDenied' | 'unavailable';
@@ -15,7 +16,7 @@ export interface PositionState {
   /** Reads the permission and the position without a prompt. Never rejects. */
   refreshPosition(): Promise<void>;
   /** Prompts for the permission if necessary. Never rejects. */
-  requestPosition(): Promise<Position | PositionFailure>;
+  requestPosition(options?: PositionOptions): Promise<Position | PositionFailure>;
   setMapCenter(mapCenter: Coordinates): void;
 }
 
@@ -48,12 +49,12 @@ export function createPositionStore({
         if (permission.isGranted) await positionService.getPosition();
       },
 
-      async requestPosition() {
+      async requestPosition(options) {
         const permission = await location.requestForegroundPermission().catch(() => null);
         if (!permission) return 'unavailable';
         recordPermission(permission);
         if (!permission.isGranted) return 'permissionDenied';
-        return (await positionService.getAccuratePosition()) ?? 'unavailable';
+        return (await positionService.getGpsPosition(options)) ?? 'unavailable';
       },
     };
   });

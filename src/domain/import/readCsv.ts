@@ -70,7 +70,9 @@ function parseAngleCells({ lat = '', lng = '' }: RowFields): Coordinates | null 
 function formatAddress({ address = '', city = '' }: RowFields): string {
   // "12 London Road" does not state the city.
   const [firstPart = ''] = address.split(',');
-  const hasCity = firstPart.replace(/\d/g, '').trim() === city || address.replace(STREET_PATTERN, '').includes(city);
+  const hasCity =
+    firstPart.replace(/\d/g, '').trim() === city ||
+    address.replace(STREET_PATTERN, '').includes(city);
   return hasCity ? address : [address, city].filter(Boolean).join(', ');
 }
 
@@ -106,8 +108,8 @@ function readRow(cells: string[], header: CsvHeader, listName: string): FileEntr
 
   // An unquoted delimiter has shifted the cells, so no cell after it can be trusted.
   if (cells.slice(headings.length).some(Boolean) || hasSplitCoordinates(cells, header)) {
-return { name, reason: 'extraCells' };
-}
+    return { name, reason: 'extraCells' };
+  }
   // Takeout exports saved images and web pages under the same header.
   if (isTakeoutList && url && !parseGooglePlaceId(url) && !parseMapLink(url)) {
     return { name, reason: 'notPlace' };

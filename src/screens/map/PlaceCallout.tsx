@@ -22,13 +22,9 @@ interface PlaceCalloutProps {
 export function PlaceCallout({ place, selection }: PlaceCalloutProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { colocatedPlaces, selectPlace } = selection;
+  const { colocatedPlaces, selectNeighbor } = selection;
   const index = colocatedPlaces.indexOf(place);
   useAnnouncement(place.name);
-
-  function selectNeighbor(offset: number): void {
-    selectPlace(colocatedPlaces.at((index + offset) % colocatedPlaces.length) ?? null);
-  }
 
   const pager = (
     <View style={styles.pager}>

@@ -15,7 +15,28 @@ export interface MapSelection {
   /** The places at the position of `selectedPlace`, itself included. */
   colocatedPlaces: LocatedPlace[];
   selectPlace: (place: LocatedPlace | null) => void;
+  /** Steps through `colocatedPlaces`, which stay the same. */
+  selectNeighbor: (offset: number) => void;
   handleFeaturePress: (press: FeaturePress) => Promise<void>;
+}
+
+interface Choice {
+  request: TabParams['Map'];
+  placeId?: string;
+  /** The place that was selected first. A group around each later one would have other members. */
+  anchorId?: string;
+}
+
+function findColocatedPlaces(
+  places: LocatedPlace[],
+  selectedPlace: LocatedPlace,
+  anchorId?: string,
+): LocatedPlace[] {
+  // Since the selection, the anchor can have been filtered out, or either place moved.
+  const anchor = places.find(
+    (place) => place.id === anchorId && areColocated([place, selectedPlace]),
+  );
+  return places.filter((place) => areColocated([anchor ?? selectedPlace, place]));
 }
 
 /** `request` is the route's parameter object, which is new on each navigation to a place. */
@@ -27,14 +48,23 @@ export function useMapSelection(
   const stores = useStores();
   const revealPlace = useRevealPlace();
   // The user's choice holds until the next request.
-  const [choice, setChoice] = useState({ request, placeId: request?.placeId });
-  const selectedId = request && request !== choice.request ? request.placeId : choice.placeId;
-  const selectedPlace = places.find((place) => place.id === selectedId) ?? null;
+  const [choice, setChoice] = useState<Choice>({ request: undefined });
+  const { placeId, anchorId } =
+    request && request !== choice.request
+      ? { placeId: request.placeId, anchorId: request.placeId }
+      : choice;
+  const selectedPlace = places.find(({ id }) => id === placeId) ?? null;
+  const colocatedPlaces = selectedPlace ? findColocatedPlaces(places, selectedPlace, anchorId) : [];
 
-  function selectPlace(place: LocatedPlace | null): void {
+  function selectPlace(place: LocatedPlace | null, nextAnchorId = place?.id): void {
     Keyboard.dismiss();
-    setChoice({ request, placeId: place?.id });
+    setChoice({ request, placeId: place?.id, anchorId: nextAnchorId });
     if (place) revealTargets([place], cameraStore.getState().camera.zoom);
+  }
+
+  function selectNeighbor(offset: number): void {
+    const index = colocatedPlaces.findIndex(({ id }) => id === placeId) + offset;
+    selectPlace(colocatedPlaces.at(index % colocatedPlaces.length) ?? null, anchorId);
   }
 
   async function handleFeaturePress(press: FeaturePress): Promise<void> {
@@ -47,22 +77,15 @@ export function useMapSelection(
     }
   }
 
-  const showRequestedPlace = useEffectEvent((placeId: string) => {
-    const entry = stores.places.getState().entriesById.get(placeId);
+  const showRequestedPlace = useEffectEvent((requestedId: string) => {
+    const entry = stores.places.getState().entriesById.get(requestedId);
     if (!entry) return;
-    revealPlace(placeId);
+    revealPlace(requestedId);
     fitTargets(getLocatedPlaces([entry]));
   });
   useEffect(() => {
     if (request) showRequestedPlace(request.placeId);
   }, [request]);
 
-  return {
-    selectedPlace,
-    colocatedPlaces: selectedPlace
-      ? places.filter((place) => areColocated([selectedPlace, place]))
-      : [],
-    selectPlace,
-    handleFeaturePress,
-  };
+  return { selectedPlace, colocatedPlaces, selectPlace, selectNeighbor, handleFeaturePress };
 }

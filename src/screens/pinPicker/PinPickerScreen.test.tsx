@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { deferPosition } from '../../../test/support/deferPosition';
 import { createPlace, LISBON, offsetNorth } from '../../../test/support/factories';
 import { fireMapEvent, getMapCamera, getPinLabels } from '../../../test/support/map';
 import { renderApp } from '../../../test/support/renderApp';
@@ -43,6 +44,17 @@ describe('for a new place', () => {
     await pressButton('Use this spot');
 
     expectCoordinates('1.29000, 103.85000');
+  });
+
+  test('a late position does not replace a pin that was set meanwhile', async () => {
+    const resolvePosition = deferPosition(app.device.location);
+    await pressButton('Use my location');
+    await fireMapEvent('press', PORTO);
+
+    await resolvePosition(LISBON);
+    await pressButton('Use this spot');
+
+    expectCoordinates('41.15000, -8.61000');
   });
 
   test('"Use my location" places the pin', async () => {

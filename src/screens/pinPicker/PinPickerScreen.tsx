@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,6 +26,7 @@ export function PinPickerScreen({ route, navigation }: StackScreenProps<'PinPick
   const viewport = useMapViewport();
   const insets = useSafeAreaInsets();
   const [pin, setPin] = useState(initialPin);
+  const latestPinRef = useRef(initialPin);
   const [otherPlaces] = useState(() =>
     getLocatedPlaces(stores.places.getState().entries).filter((place) => place.id !== placeId),
   );
@@ -40,12 +41,18 @@ export function PinPickerScreen({ route, navigation }: StackScreenProps<'PinPick
   function movePin(coordinates: Coordinates): void {
     Keyboard.dismiss();
     haptics.playSelection();
+    latestPinRef.current = coordinates;
     setPin(coordinates);
   }
 
   function movePinAndCamera(center: Coordinates): void {
     movePin(center);
     cameraStore.getState().moveCamera({ center, zoom: MAP_ZOOM.neighborhood });
+  }
+
+  /** `pin` is the value at the press. A slow fix must not replace a pin that was set meanwhile. */
+  function handleLocate(position: Coordinates): void {
+    if (latestPinRef.current === pin) movePinAndCamera(position);
   }
 
   function returnToForm(coordinates: Coordinates | null): void {
@@ -71,7 +78,7 @@ export function PinPickerScreen({ route, navigation }: StackScreenProps<'PinPick
         />
         <PinSearch cameraStore={cameraStore} onSelect={movePinAndCamera}>
           <MapControls cameraStore={cameraStore}>
-            <LocateButton label="Use my location" onLocate={movePinAndCamera} />
+            <LocateButton label="Use my location" onLocate={handleLocate} />
           </MapControls>
           <PinCard
             pin={pin}

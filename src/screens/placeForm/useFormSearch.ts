@@ -52,7 +52,11 @@ function getInitialTab({ placeId, initialFields, initialQuery }: PlaceFormParams
 }
 
 /** The state of the Search tab, and the switch to Manual when search is unavailable. */
-export function useFormSearch(form: PlaceFormApi, savedPlace: Place | null, params: PlaceFormParams): FormSearch {
+export function useFormSearch(
+  form: PlaceFormApi,
+  savedPlace: Place | null,
+  params: PlaceFormParams,
+): FormSearch {
   const { network } = useServices();
   const openPinPicker = usePinPicker(form);
   const [tab, setActiveTab] = useState(getInitialTab(params));
@@ -162,7 +166,8 @@ export function useFormSearch(form: PlaceFormApi, savedPlace: Place | null, para
     const currentId = form.getValues('externalId');
     const externalId = isImportedExternalId(currentId) ? currentId : result.externalId;
     // Only Find location opens a saved place with a query.
-    const fields = savedPlace && params.initialQuery ? mergeResultLocation(savedPlace, result) : result;
+    const fields =
+      savedPlace && params.initialQuery ? mergeResultLocation(savedPlace, result) : result;
     setFormValues(form, { ...fields, externalId, source: 'search' });
     setSuggestedName('');
     setSelectedResultQuery(query);

@@ -58,6 +58,7 @@ export function createReminderService(options: ReminderServiceOptions): Reminder
       state: 'failed',
     }));
     statuses.emit(status);
+    if (status.state === 'awaitingPosition') void retryWithGps();
     const retryUpdate = needsRetry(status) ? retryTask.registerTask() : retryTask.unregisterTask();
     // If the system refuses the task, the next foreground retries instead.
     await retryUpdate.catch(ignoreError);
@@ -67,6 +68,14 @@ export function createReminderService(options: ReminderServiceOptions): Reminder
   function requestUpdate(request: RegionUpdateRequest = {}): Promise<void> {
     pendingRequest = { ...pendingRequest, ...request };
     return updateMutex.runExclusive(runPendingUpdate);
+  }
+
+  /** Without a network only GPS gives a position, and it is too slow for a background task. */
+  async function retryWithGps(): Promise<void> {
+    if (appState.getStatus() !== 'active') return;
+    // A cached position can date from before the boundary exit.
+    const knownPosition = await positionService.getGpsPosition({ maxAgeMs: 0 });
+    if (knownPosition) await requestUpdate({ knownPosition });
   }
 
   function refreshReminders(): Promise<void> {

@@ -206,6 +206,16 @@ describe('a flight from Lisbon to Tokyo, with no signal at the boundary exit', (
     expect(context.getNotifiedIds()).toEqual([tokyoPlace.id]);
   });
 
+  test('opening the app in Tokyo without a network ranks the places by GPS', async () => {
+    await context.advanceTime(10 * SECOND_MS);
+    await context.setLocationState({ hasSignal: true, isGpsOnly: true, position: TOKYO });
+
+    await context.foregroundApp();
+    await context.advanceTime(10 * SECOND_MS);
+
+    expect(context.getRegionIds()).toContain(tokyoPlace.id);
+  });
+
   test('the retry task is registered before the wait, which the system may cut short', () => {
     expect(context.isRetryRegistered()).toBe(true);
   });

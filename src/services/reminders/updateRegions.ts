@@ -25,6 +25,8 @@ export interface RegionUpdateRequest {
   /** Registers an unchanged set too, because Android drops regions without telling the app. */
   isForced?: true;
   exitedBoundary?: GeofenceRegion;
+  /** Replaces the request for a position. */
+  knownPosition?: Position;
 }
 
 export interface RegionUpdateOptions extends RequirementOptions {
@@ -39,9 +41,9 @@ export interface RegionUpdateOptions extends RequirementOptions {
  */
 async function getRankingPosition(
   { positionService, geofencing }: RegionUpdateOptions,
-  { exitedBoundary }: RegionUpdateRequest,
+  { exitedBoundary, knownPosition }: RegionUpdateRequest,
 ): Promise<Position | null> {
-  const position = await positionService.getPosition(POSITION_MAX_AGE_MS);
+  const position = knownPosition ?? (await positionService.getPosition(POSITION_MAX_AGE_MS));
   if (!position || !exitedBoundary) return position;
   // A duplicate event can refer to a boundary that has been replaced.
   const isCurrentBoundary = containsRegion(await geofencing.getRegions(), exitedBoundary);

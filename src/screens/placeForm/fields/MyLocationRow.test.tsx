@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { deferPosition } from '../../../../test/support/deferPosition';
 import { LISBON } from '../../../../test/support/factories';
 import { renderApp } from '../../../../test/support/renderApp';
-import {
-  enterText,
-  performAction,
-  pressButton,
-  selectTab,
-} from '../../../../test/support/userActions';
+import { enterText, pressButton, selectTab } from '../../../../test/support/userActions';
 
 let location;
 
@@ -32,13 +28,11 @@ test('an approximate position is reported with its error', async () => {
 });
 
 test('a late position does not replace coordinates that were typed meanwhile', async () => {
-  let resolvePosition;
-  const positionPromise = new Promise((resolve) => (resolvePosition = resolve));
-  jest.spyOn(location, 'getCurrentPosition').mockReturnValue(positionPromise);
+  const resolvePosition = deferPosition(location);
   await pressButton('Use my location');
   await enterText('Coordinates', '48.8584, 2.2945');
 
-  await performAction(() => resolvePosition({ ...LISBON, accuracyM: 5 }));
+  await resolvePosition(LISBON);
 
   expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue(/^48\.8584/);
 });
