@@ -20,3 +20,9 @@ test('the match is found after letters that normalization lengthens', () => {
 
   expect(getNoteExcerpt(createPlace({ note }), 'kase')).toContain('Käsekuchen');
 });
+
+test('the excerpt does not change while its word is typed', () => {
+  const place = createPlace({ note: `laksa${' a'.repeat(50)}` });
+
+  expect(getNoteExcerpt(place, 'lak')).toBe(getNoteExcerpt(place, 'laksa'));
+});

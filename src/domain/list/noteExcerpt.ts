@@ -3,7 +3,8 @@ import { normalizeSearchText, parseSearchTerms } from '../search';
 import { getHeadlineText } from './placeIndex';
 
 const LEADING_LENGTH = 16;
-const TRAILING_LENGTH = 40;
+// Includes the matched word, so that the excerpt and its row stay unchanged while the user types.
+const TRAILING_LENGTH = 46;
 
 /** Normalization changes the length (ß becomes ss), so the index is found by binary search. */
 function getSourceIndex(source: string, normalizedIndex: number): number {
@@ -52,6 +53,6 @@ export function getNoteExcerpt(place: Place, query: string): string | null {
     normalizedNote.length === note.length ? normalizedIndex : getSourceIndex(note, normalizedIndex);
   return (
     truncateStart(note.slice(0, index), LEADING_LENGTH) +
-    truncateEnd(note.slice(index), term.length + TRAILING_LENGTH)
+    truncateEnd(note.slice(index), Math.max(TRAILING_LENGTH, term.length))
   );
 }

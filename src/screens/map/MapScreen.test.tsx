@@ -67,12 +67,12 @@ describe('callout', () => {
     expect(queryPlaceRow(cafe.name)).toBeNull();
   });
 
-  test('the pager reaches every place of a cluster that spans 18 m', async () => {
+  test('the pager reaches every place of a group that spans 18 m', async () => {
     const stalls = [0, -9, 9].map((offsetM, index) =>
       createPlace({ name: `Stall ${index + 1}`, ...offsetNorth(LISBON, offsetM) }),
     );
     await openMap(stalls);
-    await pressButton('Cluster of 3');
+    await pressPin(stalls[0]);
 
     await pressButton('Next place here');
     await pressButton('Next place here');
