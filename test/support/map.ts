@@ -1,6 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { flushPromises } from './userActions';
+import { createTestDevice, renderApp } from './renderApp';
+import { flushPromises, pressButton, selectTab } from './userActions';
+
+export async function openMap(places, device = createTestDevice()) {
+  const app = await renderApp({ places, device });
+  await selectTab('Map');
+  return app;
+}
+
+export function pressPin({ name }) {
+  return pressButton(new RegExp(`^Pin: ${name}`));
+}
 
 /** Returns the fake map of the Map tab or the pin picker. Its props are `MapViewProps`. */
 export function getMap() {

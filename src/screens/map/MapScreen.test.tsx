@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createPlace, LISBON, offsetNorth } from '../../../test/support/factories';
-import { fireMapEvent, getMap, getMapCamera, getPinLabels } from '../../../test/support/map';
+import {
+  fireMapEvent,
+  getMap,
+  getMapCamera,
+  getPinLabels,
+  openMap,
+  pressPin,
+} from '../../../test/support/map';
 import { createTestDevice, renderApp } from '../../../test/support/renderApp';
 import {
   enterText,
@@ -19,16 +26,6 @@ const TOKYO = { lat: 35.6812, lng: 139.7671 };
 const cafe = createPlace({ name: 'Corner Coffee', category: 'cafe', ...LISBON });
 const bar = createPlace({ name: 'Night Owl', category: 'bar', ...offsetNorth(LISBON, 900) });
 
-async function openMap(places, device = createTestDevice()) {
-  const app = await renderApp({ places, device });
-  await selectTab('Map');
-  return app;
-}
-
-function pressPin({ name }) {
-  return pressButton(new RegExp(`^Pin: ${name}`));
-}
-
 function expectCameraNear(coordinates) {
   expect(getDistanceM(getMapCamera().center, coordinates)).toBeLessThan(1000);
 }
@@ -38,72 +35,6 @@ function createManyPlaces(count) {
     createPlace({ category: index % 2 ? 'bar' : 'cafe', ...offsetNorth(LISBON, index * 20) }),
   );
 }
-
-describe('callout', () => {
-  test('pressing a pin and then its callout opens the place', async () => {
-    await openMap([cafe, bar]);
-
-    await pressPin(bar);
-    await openPlace(bar.name);
-
-    expect(screen.getByRole('heading', { name: bar.name })).toBeOnTheScreen();
-  });
-
-  test('pressing the map closes it', async () => {
-    await openMap([cafe]);
-    await pressPin(cafe);
-
-    await fireMapEvent('press', TOKYO);
-
-    expect(queryPlaceRow(cafe.name)).toBeNull();
-  });
-
-  test('deleting its place closes it', async () => {
-    const { services } = await openMap([cafe, bar]);
-    await pressPin(cafe);
-
-    await performAction(() => services.placeService.deletePlaces([cafe.id]));
-
-    expect(queryPlaceRow(cafe.name)).toBeNull();
-  });
-
-  test('the pager reaches every place of a group that spans 18 m', async () => {
-    const stalls = [0, -9, 9].map((offsetM, index) =>
-      createPlace({ name: `Stall ${index + 1}`, ...offsetNorth(LISBON, offsetM) }),
-    );
-    await openMap(stalls);
-    await pressPin(stalls[0]);
-
-    await pressButton('Next place here');
-    await pressButton('Next place here');
-
-    expect(queryPlaceRow('Stall 3')).toBeOnTheScreen();
-  });
-
-  test.each(['Next place here', 'Previous place here'])(
-    '"%s" reaches another place at the same coordinates',
-    async (label) => {
-      await openMap([cafe, { ...bar, ...LISBON }]);
-      await pressButton('Cluster of 2');
-
-      await pressButton(label);
-
-      expect(queryPlaceRow(bar.name)).toBeOnTheScreen();
-    },
-  );
-
-  test.each([
-    [{ remind: true }, 1],
-    [{ remind: false }, 0],
-    [{ remind: true, visited: true }, 0],
-  ])('a selected place with %j has %d reminder circles', async (fields, expectedCount) => {
-    await openMap([{ ...cafe, ...fields }]);
-
-    await pressPin(cafe);
-
-    expect(getMap().props.data.reminderArea.features).toHaveLength(expectedCount);
-  });
-});
 
 describe('camera', () => {
   test('the first view shows the pins', async () => {

@@ -56,9 +56,9 @@ export function useMapSelection(
   const selectedPlace = places.find(({ id }) => id === placeId) ?? null;
   const colocatedPlaces = selectedPlace ? findColocatedPlaces(places, selectedPlace, anchorId) : [];
 
-  function selectPlace(place: LocatedPlace | null, nextAnchorId = place?.id): void {
+  function selectPlace(place: LocatedPlace | null, nextAnchorId?: string): void {
     Keyboard.dismiss();
-    setChoice({ request, placeId: place?.id, anchorId: nextAnchorId });
+    setChoice({ request, placeId: place?.id, anchorId: nextAnchorId ?? place?.id });
     if (place) revealTargets([place], cameraStore.getState().camera.zoom);
   }
 
