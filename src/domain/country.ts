@@ -81,15 +81,21 @@ function getNormalizedNames({ code, name, normalizedName }: Country): string[] {
   ];
 }
 
-const COUNTRIES_BY_KEY = new Map(
-  COUNTRIES.flatMap((country) =>
-    getNormalizedNames(country).map((name) => [getCountryKey(name), country] as const),
-  ),
-);
+function indexCountriesByKey(): Map<string, Country> {
+  return new Map(
+    COUNTRIES.flatMap((country) =>
+      getNormalizedNames(country).map((name) => [getCountryKey(name), country] as const),
+    ),
+  );
+}
+
+// Built on first use, because the launch does not need it.
+let countriesByKey: Map<string, Country> | null = null;
 
 /** Returns the country whose code, English name or alias equals `text`. */
 export function findCountry(text: string): Country | null {
-  return COUNTRIES_BY_KEY.get(getCountryKey(text)) ?? null;
+  countriesByKey ??= indexCountriesByKey();
+  return countriesByKey.get(getCountryKey(text)) ?? null;
 }
 
 /** Returns the matching countries: an exact match, then prefix matches, then the rest A–Z. */
