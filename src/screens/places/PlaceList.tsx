@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { ListCell } from '../../components/rows/ListCell';
@@ -64,7 +64,8 @@ export function PlaceList(): ReactNode {
 
   function scrollToSection({ index }: SectionItem): void {
     setIsCountrySheetOpen(false);
-    void listRef.current?.scrollToIndex({ index });
+    // An animated scroll measures the rows that it passes, which moves its target.
+    void listRef.current?.scrollToIndex({ index, animated: false });
   }
 
   const header = <PlaceListHeader matchCount={items.length - sections.length} />;
@@ -82,12 +83,12 @@ export function PlaceList(): ReactNode {
         drawDistance={DRAW_DISTANCE}
         stickyHeaderIndices={sections.map((section) => section.index)}
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         CellRendererComponent={ListCell}
         ListHeaderComponent={isHeaderFixed ? null : header}
         ListEmptyComponent={NoMatches}
         contentContainerStyle={styles.content}
+        onScrollBeginDrag={Keyboard.dismiss}
       />
       {isCountrySheetOpen && (
         <CountrySheet
