@@ -101,6 +101,18 @@ export const states: ScreenState[] = [
     getSubject: (page) => getAlert(page, 'Your location is approximate'),
   },
   {
+    name: 'pending-location-dialog',
+    async setUp(page) {
+      await page.evaluate(() => {
+        window.someplace.services.positionService.getGpsPosition = () => new Promise(() => {});
+      });
+      await openManualTab(page);
+      await pressButton(page, 'Use my location');
+      await pressButton(page, 'Save');
+    },
+    getSubject: (page) => getHeading(page, 'Still finding your location'),
+  },
+  {
     name: 'country-picker',
     async setUp(page) {
       await openManualTab(page);

@@ -9,8 +9,9 @@ import { CountryField } from './fields/CountryField';
 import { MyLocationRow } from './fields/MyLocationRow';
 import { NameField } from './fields/NameField';
 import { PinField } from './fields/PinField';
+import type { MyLocation } from './useMyLocation';
 
-export function ManualTab(): ReactNode {
+export function ManualTab({ myLocation }: { myLocation: MyLocation }): ReactNode {
   return (
     <>
       <NameField />
@@ -19,7 +20,7 @@ export function ManualTab(): ReactNode {
         <RowGroup>
           <PinField />
           <CoordinatesField />
-          <MyLocationRow />
+          <MyLocationRow myLocation={myLocation} />
           <AddressField />
           <CountryField />
         </RowGroup>

@@ -18,6 +18,7 @@ import { ManualTab } from './ManualTab';
 import { SearchTab } from './SearchTab';
 import { useFormPhoto } from './useFormPhoto';
 import { useFormSearch } from './useFormSearch';
+import { useMyLocation } from './useMyLocation';
 import { usePlaceForm } from './usePlaceForm';
 
 interface PlaceFormProps {
@@ -37,7 +38,12 @@ function PlaceForm({ savedPlace, params }: PlaceFormProps): ReactNode {
   const { form, submitForm } = usePlaceForm(savedPlace, params);
   const formSearch = useFormSearch(form, savedPlace, params);
   const photo = useFormPhoto(form, savedPlace);
+  const myLocation = useMyLocation(form);
   const areFieldsVisible = formSearch.tab === 'manual' || formSearch.hasSelectedResult;
+
+  async function handleSave(): Promise<void> {
+    if (await myLocation.confirmSave()) await submitForm(() => formSearch.setTab('manual'));
+  }
 
   return (
     <FormProvider {...form}>
@@ -45,13 +51,17 @@ function PlaceForm({ savedPlace, params }: PlaceFormProps): ReactNode {
         <FormHeader
           title={savedPlace ? 'Edit place' : 'Add place'}
           canSave={areFieldsVisible && !photo.isBusy}
-          onSave={() => submitForm(() => formSearch.setTab('manual'))}
+          onSave={handleSave}
         />
         <ScreenContent>
           <FormTabs formSearch={formSearch} />
           {savedPlace && <DeletedPlaceNotice savedPlace={savedPlace} />}
           {areFieldsVisible && <DuplicateWarning ownId={savedPlace?.id} />}
-          {formSearch.tab === 'search' ? <SearchTab formSearch={formSearch} /> : <ManualTab />}
+          {formSearch.tab === 'search' ? (
+            <SearchTab formSearch={formSearch} />
+          ) : (
+            <ManualTab myLocation={myLocation} />
+          )}
           {areFieldsVisible && (
             <>
               <NoteField />

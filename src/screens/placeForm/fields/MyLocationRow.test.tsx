@@ -6,9 +6,12 @@ import { renderApp } from '../../../../test/support/renderApp';
 import { enterText, pressButton, selectTab } from '../../../../test/support/userActions';
 
 let location;
+let stores;
 
 beforeEach(async () => {
-  ({ location } = (await renderApp()).device);
+  const app = await renderApp();
+  location = app.device.location;
+  stores = app.stores;
   await pressButton('Add a place');
   await selectTab('Manual');
 });
@@ -35,4 +38,40 @@ test('a late position does not replace coordinates that were typed meanwhile', a
   await resolvePosition(LISBON);
 
   expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue(/^48\.8584/);
+});
+
+describe('while the position is pending', () => {
+  let resolvePosition;
+
+  beforeEach(async () => {
+    resolvePosition = deferPosition(location);
+    await enterText('Name', 'Trailhead');
+    await pressButton('Use my location');
+  });
+
+  test('Save offers to wait for the position', async () => {
+    await pressButton('Save');
+    await pressButton('Wait');
+
+    await resolvePosition(LISBON);
+    await pressButton('Save');
+
+    expect(stores.places.getState().entries).toMatchObject([{ place: LISBON }]);
+  });
+
+  test('Save now saves without the position', async () => {
+    await pressButton('Save');
+
+    await pressButton('Save now');
+
+    expect(stores.places.getState().entries).toMatchObject([{ place: { lat: null } }]);
+  });
+
+  test('Save does not ask after coordinates were typed', async () => {
+    await enterText('Coordinates', '48.8584, 2.2945');
+
+    await pressButton('Save');
+
+    expect(stores.places.getState().entries).toMatchObject([{ place: { lat: 48.8584 } }]);
+  });
 });

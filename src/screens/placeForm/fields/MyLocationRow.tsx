@@ -2,21 +2,10 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '../../../components/rows/ListRow';
 import { Spinner } from '../../../components/Spinner';
-import { usePositionRequest } from '../../../hooks/usePositionRequest';
-import { setFormValues, usePlaceFormContext } from '../formValues';
+import type { MyLocation } from '../useMyLocation';
 
-export function MyLocationRow(): ReactNode {
-  const form = usePlaceFormContext();
-  const { isPending, requestPosition } = usePositionRequest({ needsAccuracy: true });
-
-  async function fillCoordinates(): Promise<void> {
-    const previousLat = form.getValues('lat');
-    const position = await requestPosition();
-    // A slow fix must not replace a pin that the user has set meanwhile.
-    if (!position || form.getValues('lat') !== previousLat) return;
-    setFormValues(form, { lat: position.lat, lng: position.lng });
-  }
-
+export function MyLocationRow({ myLocation }: { myLocation: MyLocation }): ReactNode {
+  const { isPending, fillCoordinates } = myLocation;
   return (
     <ListRow
       icon="locate-outline"
