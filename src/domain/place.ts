@@ -61,6 +61,9 @@ export type Tombstone = z.infer<typeof tombstoneSchema>;
 export type PlaceRecord = Place | Tombstone;
 export type PlaceChanges = Partial<PlaceFields & Pick<Place, 'visited' | 'visitedAt'>>;
 
+/** The name of an imported place that has only a link. */
+export const PLACEHOLDER_NAME = 'Unnamed place';
+
 export const DEFAULT_PLACE_FIELDS: PlaceFields = {
   name: '',
   category: DEFAULT_CATEGORY,

@@ -1,6 +1,6 @@
 import { DEFAULT_CATEGORY } from '../constants/categories';
 import type { Coordinates } from './geo';
-import type { PlaceFields } from './place';
+import { PLACEHOLDER_NAME, type PlaceFields } from './place';
 
 export type SearchResult = Coordinates &
   Pick<PlaceFields, 'name' | 'address' | 'countryCode' | 'category' | 'externalId'>;
@@ -9,7 +9,7 @@ export type SearchResult = Coordinates &
 export function mergeResultLocation(place: PlaceFields, result: SearchResult): SearchResult {
   return {
     ...result,
-    name: place.name,
+    name: place.name === PLACEHOLDER_NAME ? result.name : place.name,
     category: place.category === DEFAULT_CATEGORY ? result.category : place.category,
     address: result.address ?? place.address,
     countryCode: result.countryCode ?? place.countryCode,

@@ -5,7 +5,7 @@ import { formatCoordinates } from '../formatting/format';
 import { hasCoordinates, type Coordinates } from '../geo';
 import { validateCoordinates } from '../links/coordinateText';
 import { parseMapLink } from '../links/mapLink';
-import { DEFAULT_PLACE_FIELDS, normalizePlaceFields } from '../place';
+import { DEFAULT_PLACE_FIELDS, normalizePlaceFields, PLACEHOLDER_NAME } from '../place';
 import { sanitizeLine, truncateText } from '../text';
 import { inferCategory } from './categoryHints';
 import { getTextIdentity, parseGooglePlaceId } from './externalIds';
@@ -22,7 +22,7 @@ function getFallbackName(entry: SourceEntry, coordinates: Coordinates | null): s
   const address = sanitizeLine(entry.address);
   if (address) return truncateText(address, NAME_MAX_LENGTH);
   if (coordinates) return `Pin at ${formatCoordinates(coordinates)}`;
-  return entry.url ? 'Unnamed place' : '';
+  return entry.url ? PLACEHOLDER_NAME : '';
 }
 
 /** Returns the place that `entry` describes, with its text at full length, or why it has none. */

@@ -197,3 +197,13 @@ test('Find location keeps the name and category that the user chose', async () =
 
   expect(await savePlace()).toMatchObject({ name: 'Rooftop drinks', category: 'bar', lat: 1.29 });
 });
+
+test('Find location names a place that was imported without a name', async () => {
+  await launchApp([createPlace({ name: 'Unnamed place' })]);
+  await openPlace('Unnamed place');
+  await pressButton(/^Find location/);
+  await submitSearch('city museum');
+  await pressButton(/^City Museum, Museum/);
+
+  expect((await savePlace()).name).toBe('City Museum');
+});
