@@ -30,3 +30,9 @@ export function getExportProperties(place: Place): ExportProperty[] {
   }
   return properties;
 }
+
+/** Returns a key that is equal for a place and for the result of importing its export. */
+export function getExportedContentKey(place: Place): string {
+  const values = EXPORTED_KEYS.map((key) => place[key]);
+  return JSON.stringify([place.name, place.lat, place.lng, ...values]);
+}

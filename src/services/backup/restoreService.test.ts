@@ -4,6 +4,9 @@ import { generatePlaces } from '../../../dev/data/generatePlaces';
 import { buildBackupArchive, PHOTO_BYTES } from '../../../test/support/backupArchives';
 import { createBackupContext } from '../../../test/support/backupContext';
 import { createPhoto, createPlace, createTombstone } from '../../../test/support/factories';
+import { EXPORT_FORMATS } from '../../domain/export/exportFormats';
+import { parseImportFile } from '../../domain/import/parseImportFile';
+import { createImportService } from '../importService';
 
 const [photo, secondPhoto] = [createPhoto(), createPhoto()];
 const place = createPlace({ photoId: photo.id });
@@ -29,6 +32,23 @@ test('backup, wipe and restore gives identical rows and photo bytes', async () =
 
   expect(await wiped.readStoredData()).toEqual(await original.readStoredData());
 });
+
+test.each(EXPORT_FORMATS)(
+  'a restore after importing a $extension export leaves each place once',
+  async (format) => {
+    const original = createBackupContext();
+    await original.savePlacesWithPhotos(generatePlaces(100, 1));
+    const { file } = await original.exportService.exportPlaces(format);
+    const parsed = await parseImportFile(file.name, await original.readPreparedFile(file));
+    const wiped = createBackupContext();
+    await createImportService(wiped).importPlaces(parsed.places, 'other', jest.fn());
+
+    await wiped.restoreArchive(await original.createArchive());
+
+    const expectedPlaces = await original.placeRepository.getPlaces();
+    expect(new Set(await wiped.placeRepository.getPlaces())).toEqual(new Set(expectedPlaces));
+  },
+);
 
 test('the version 1 fixture is restored', async () => {
   const { restoreArchive, placeRepository, photoFiles } = createBackupContext();

@@ -4,7 +4,6 @@ import {
   selectReferencedPhotos,
   upsertPhotos,
 } from '../../database/photoQueries';
-import { selectAllRecords } from '../../database/placeQueries';
 import type { PlaceRepository } from '../../database/placeRepository';
 import { isDamagedPhotoError } from '../../domain/backup/backupError';
 import { readBackup, type Backup } from '../../domain/backup/readBackup';
@@ -61,7 +60,7 @@ export function createRestoreService(options: RestoreServiceOptions): RestoreSer
   const { database, placeRepository, photoFiles, fileStorage, clock } = options;
 
   async function compareWithDevice(backup: Backup): Promise<RestoreReview> {
-    const localRecords = await database.read(selectAllRecords);
+    const localRecords = await database.read(placeRepository.getCachedRecords);
     const plan = planRestore(localRecords, backup.records, clock.now());
     return { backup, plan, localRecords, storedPhotoIds: new Set(await photoFiles.listPhotoIds()) };
   }
@@ -69,7 +68,7 @@ export function createRestoreService(options: RestoreServiceOptions): RestoreSer
   /** Merges again inside the transaction, because sync can write while the photos are copied. */
   function commitRecords(backup: Backup, selection: RestoreSelection): Promise<PlaceRecord[]> {
     return placeRepository.writeRecords('local', async (connection) => {
-      const localRecords = await selectAllRecords(connection);
+      const localRecords = await placeRepository.getCachedRecords(connection);
       const plan = planRestore(localRecords, backup.records, clock.now());
       const records = getRecordsToWrite(plan, selection);
       // An existing row is kept, because it records whether the photo was uploaded.
