@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { openApp } from '../support/openApp';
 import { expect, test } from '../support/test';
 import { getButton, openPlace, pressButton } from '../support/userActions';
+import { waitForStableLayout } from '../support/waitForStableLayout';
 
 const FITTED_WIDTH = 390;
 const STEP_COUNT = 10;
@@ -41,6 +42,8 @@ test.beforeEach(async ({ page }) => {
   await openPlace(page, 'Miradouro da Graça');
   await pressButton(page, 'View photo');
   await expectPhotoBox(page, 'width').toBe(FITTED_WIDTH);
+  // Gesture handlers are enabled one frame after they mount.
+  await waitForStableLayout(page);
 });
 
 test('a second double tap undoes the zoom of the first', async ({ page }) => {

@@ -54,7 +54,7 @@ test('a new place reaches the second profile without Sync now', async ({ page, s
   await openManualTab(page);
   await enterText(page, 'Name', 'Night Owl');
   await pressButton(page, 'Save');
-  await expect.poll(() => server.files.size, { timeout: 30_000 }).toBe(1);
+  await expect.poll(() => server.files.size).toBe(1);
   await secondPage.reload();
 
   await expect(getButton(secondPage, /^Night Owl/)).toBeVisible();

@@ -3,9 +3,17 @@ import type { Page } from '@playwright/test';
 import { openApp } from '../support/openApp';
 import { expect, test } from '../support/test';
 import { getButton, getHeading, selectTab } from '../support/userActions';
+import { waitForStableLayout } from '../support/waitForStableLayout';
 
 function getSlider(page: Page) {
   return page.getByRole('slider', { name: 'Text size' });
+}
+
+/** Also waits until the slider has measured its track. */
+async function openSettings(page: Page) {
+  await selectTab(page, 'Settings');
+  await getSlider(page).waitFor();
+  await waitForStableLayout(page);
 }
 
 async function dragSliderToEnd(page: Page) {
@@ -17,7 +25,7 @@ async function dragSliderToEnd(page: Page) {
 
 test('the slider stays in position while the preview grows', async ({ page }) => {
   await openApp(page);
-  await selectTab(page, 'Settings');
+  await openSettings(page);
   const initialBox = await getSlider(page).boundingBox();
 
   await dragSliderToEnd(page);
@@ -28,7 +36,7 @@ test('the slider stays in position while the preview grows', async ({ page }) =>
 
 test('a tap on the track sets the size', async ({ page }) => {
   await openApp(page);
-  await selectTab(page, 'Settings');
+  await openSettings(page);
 
   await getSlider(page).click({ position: { x: 4, y: 22 } });
 
@@ -37,7 +45,7 @@ test('a tap on the track sets the size', async ({ page }) => {
 
 test('rows are remeasured after the size changes on another tab', async ({ page }) => {
   await openApp(page, { seed: 'sample' });
-  await selectTab(page, 'Settings');
+  await openSettings(page);
 
   await dragSliderToEnd(page);
   await page.mouse.up();

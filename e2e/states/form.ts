@@ -74,7 +74,10 @@ export const states: ScreenState[] = [
     appOptions: { seed: 'sample' },
     async setUp(page) {
       await editPlace(page, 'Livraria Lello');
-      await getHeading(page, 'Edit place').waitFor();
+      // Deleting a photo that is still loading logs a failed request.
+      const photo = page.getByAltText('Attached photo');
+      await photo.scrollIntoViewIfNeeded();
+      await photo.evaluate((image: HTMLImageElement) => image.decode());
       await page.evaluate(() => {
         const { services, stores } = window.someplace;
         return services.placeService.deletePlaces([...stores.places.getState().entriesById.keys()]);

@@ -64,7 +64,7 @@ export const states: ScreenState[] = [
     async setUp(page) {
       await page.evaluate(async (places) => {
         const { fakes, services } = window.someplace;
-        fakes.location.state.setState({ hasSignal: false });
+        fakes.location.getCurrentPosition = () => Promise.reject(new Error('No position'));
         await services.placeRepository.writeRecords('local', async () => places);
       }, PLACES_ABOVE_REGION_LIMIT);
       await enableReminders(page);

@@ -17,5 +17,5 @@ export async function openApp(page: Page, options: OpenAppOptions = {}): Promise
   const parameters = new URLSearchParams({ panel: 'off' });
   for (const [name, value] of Object.entries(options)) parameters.set(name, String(value));
   await page.goto(`/?${parameters}`);
-  await page.getByRole('heading').first().waitFor({ timeout: 60_000 });
+  await page.getByRole('heading').first().waitFor();
 }
