@@ -1,12 +1,15 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { MOTION_DURATION_MS } from '../../constants/layout';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 interface OverlayProps {
   label: string;
@@ -21,6 +24,8 @@ interface OverlayProps {
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const { colors } = useTheme();
   const registerOverlay = useAppStore('overlay', (state) => state.registerOverlay);
+  const { clock } = useServices();
+  const [openedAtMs] = useState(clock.getMonotonicTimeMs);
   const handleClose = useEffectEvent(onClose);
   useBackButton(onClose);
 
@@ -28,6 +33,11 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
     Keyboard.dismiss();
     return registerOverlay(() => handleClose());
   }, [registerOverlay]);
+
+  // The scrim receives the second tap of a double tap on the control that opened the overlay.
+  function handleScrimPress(): void {
+    if (clock.getMonotonicTimeMs() - openedAtMs > DOUBLE_TAP_INTERVAL_MS) onClose();
+  }
 
   return (
     <Portal>
@@ -43,9 +53,10 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
       >
         <Pressable
           aria-hidden
+          testID="scrim"
           tabIndex={-1}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-          onPress={onClose}
+          onPress={handleScrimPress}
         />
         {children}
       </Animated.View>
