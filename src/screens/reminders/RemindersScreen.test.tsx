@@ -50,6 +50,14 @@ test('without a position, the screen offers to request one', async () => {
   expect(screen.getByRole('heading', { name: 'Nearest first' })).toBeOnTheScreen();
 });
 
+test('without a position, a row names the country that orders it', async () => {
+  await renderApp({ places: [{ ...NEAR_PLACE, countryCode: 'PT' }] });
+
+  await openReminders();
+
+  expect(queryPlaceRow('Night Owl')).toHaveTextContent(/Portugal/);
+});
+
 test('the row of a place that never notified shows its radius and says so', async () => {
   await renderAppWithReminders([NEAR_PLACE]);
 
