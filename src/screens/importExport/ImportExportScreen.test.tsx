@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
 
 import { createPlace, LISBON } from '../../../test/support/factories';
+import { pauseDatabase } from '../../../test/support/pauseDatabase';
 import { renderApp } from '../../../test/support/renderApp';
 import {
   navigateTo,
@@ -109,6 +110,18 @@ test('a file that is finished after Cancel is deleted', async () => {
 
   expect(createFile).toHaveBeenCalled();
   expect(sharing.files.size).toBe(0);
+});
+
+test('a backup that a notification tap interrupts says so', async () => {
+  const { device, services } = await renderApp({ places: PLACES });
+  await navigateTo('ImportExport');
+  const resumeDatabase = pauseDatabase(services.database);
+  await pressButton(/^Back up/);
+
+  await performAction(() => device.notifications.tapNotification(PLACES[0].id));
+  await resumeDatabase();
+
+  expect(screen.getByText('Backup cancelled')).toBeOnTheScreen();
 });
 
 describe('with a full disk', () => {

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { ExportFormat } from '../../domain/export/exportFormats';
+import { showToast } from '../../hooks/toast';
 import { useServices } from '../../hooks/useServices';
 import type { ExportResult } from '../../services/backup/exportService';
 import type { Progress } from '../../services/backup/progress';
@@ -37,7 +38,11 @@ export function useExportFile(target: ExportTarget): ExportStep {
         if (signal.aborted) result.file.release();
         else signal.addEventListener('abort', result.file.release);
       },
-      (error) => updateStep({ name: 'failed', error }),
+      (error) => {
+        updateStep({ name: 'failed', error });
+        // A notification tap also closes the sheet.
+        if (signal.aborted && target === 'backup') showToast('Backup cancelled');
+      },
     );
     return () => controller.abort();
   }, [exportService, target]);
