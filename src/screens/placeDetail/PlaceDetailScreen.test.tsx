@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createPlace, LISBON } from '../../../test/support/factories';
+import { pauseDatabase } from '../../../test/support/pauseDatabase';
 import { renderApp } from '../../../test/support/renderApp';
 import {
   enterText,
@@ -21,9 +22,10 @@ const place = createPlace({
 });
 
 let device;
+let services;
 
 beforeEach(async () => {
-  ({ device } = await renderApp({ places: [place] }));
+  ({ device, services } = await renderApp({ places: [place] }));
   await openPlace('Viewpoint');
 });
 
@@ -95,4 +97,15 @@ test('an unknown id shows the not-found state', async () => {
   await navigateTo('PlaceDetail', { placeId: 'unknown' });
 
   expect(screen.getByRole('heading', { name: 'Place not found' })).toBeOnTheScreen();
+});
+
+test('a slow deletion does not close a screen that was opened meanwhile', async () => {
+  const resumeDatabase = pauseDatabase(services.database);
+  await pressButton('Delete place');
+  await pressButton('Delete');
+  await navigateTo('PlaceForm');
+
+  await resumeDatabase();
+
+  expect(screen.getByRole('heading', { name: 'Add place' })).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { PlaceNotFound } from '../../components/places/PlaceNotFound';
 import type { Place } from '../../domain/place';
+import { useOwnScreen } from '../../hooks/useOwnScreen';
 import { usePlace } from '../../hooks/usePlace';
 import { usePlaceActions } from '../../hooks/usePlaceActions';
 import type { StackScreenProps } from '../../types/routes';
@@ -12,10 +13,8 @@ import { PlaceAttributes } from './PlaceAttributes';
 import { PlaceMap } from './PlaceMap';
 import { PlaceSummary } from './PlaceSummary';
 
-export function PlaceDetailScreen({
-  route,
-  navigation,
-}: StackScreenProps<'PlaceDetail'>): ReactNode {
+export function PlaceDetailScreen({ route }: StackScreenProps<'PlaceDetail'>): ReactNode {
+  const { closeScreen } = useOwnScreen();
   const { confirmAndDelete } = usePlaceActions();
   // Stays on screen during the exit transition, instead of the not-found state.
   const [deletedPlace, setDeletedPlace] = useState<Place | null>(null);
@@ -24,7 +23,7 @@ export function PlaceDetailScreen({
 
   async function deletePlace(target: Place): Promise<void> {
     setDeletedPlace(target);
-    if (await confirmAndDelete(target)) navigation.goBack();
+    if (await confirmAndDelete(target)) closeScreen();
     else setDeletedPlace(null);
   }
 

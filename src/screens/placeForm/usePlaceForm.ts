@@ -12,6 +12,7 @@ import {
 import { reportFailure } from '../../hooks/toast';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useOwnScreen } from '../../hooks/useOwnScreen';
 import { useRevealPlace } from '../../hooks/useRevealPlace';
 import { useServices } from '../../hooks/useServices';
 import type { PlaceFormParams } from '../../types/routes';
@@ -29,6 +30,7 @@ export function usePlaceForm(
 ): PlaceFormControls {
   const { placeService, haptics } = useServices();
   const navigation = useAppNavigation();
+  const { revealScreen } = useOwnScreen();
   const requestConfirmation = useConfirmation();
   const revealPlace = useRevealPlace();
   // A ref, because the second tap of a double tap arrives before the next render.
@@ -42,7 +44,7 @@ export function usePlaceForm(
 
   function confirmDiscard(): Promise<boolean> {
     // Over another place's detail screen, the question would seem to be about that place.
-    if (!navigation.isFocused()) navigation.popTo('PlaceForm', undefined, { merge: true });
+    revealScreen();
     return requestConfirmation({
       title: savedPlace ? 'Discard your changes?' : 'Discard this place?',
       message: 'What you entered here hasn’t been saved.',
@@ -73,6 +75,7 @@ export function usePlaceForm(
     const placeId = await commitFields(fields);
     saveStatusRef.current = 'saved';
     haptics.playSuccess();
+    revealScreen();
     if (savedPlace) navigation.popTo('PlaceDetail', { placeId });
     else navigation.replace('PlaceDetail', { placeId });
   }

@@ -10,6 +10,7 @@ import { reportFailure } from '../../hooks/toast';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useOwnScreen } from '../../hooks/useOwnScreen';
 import { useServices } from '../../hooks/useServices';
 import {
   CLEARTEXT_CONFIRMATION,
@@ -33,6 +34,7 @@ interface SyncForm {
 export function useSyncForm(): SyncForm {
   const { syncService } = useServices();
   const navigation = useAppNavigation();
+  const { revealScreen } = useOwnScreen();
   const requestConfirmation = useConfirmation();
   const syncUrl = useAppStore('settings', (state) => state.syncUrl);
   const syncUser = useAppStore('settings', (state) => state.syncUser);
@@ -57,6 +59,7 @@ export function useSyncForm(): SyncForm {
   );
 
   usePreventRemove(isDirty, async ({ data }) => {
+    revealScreen();
     if (await requestConfirmation(DISCARD_CONFIRMATION)) navigation.dispatch(data.action);
   });
 
