@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { readImportFixture } from '../../test/support/importFiles';
+import { buildCsv, readImportFixture } from '../../test/support/importFiles';
 import { chooseFile, openImportExport } from '../support/fileActions';
 import { openApp } from '../support/openApp';
 import { expect, test } from '../support/test';
@@ -40,9 +40,20 @@ test('importing a file twice adds nothing', async ({ page }) => {
   await expect(getAlert(page, 'Nothing new')).toBeVisible();
 });
 
+test('the review lists every entry of a long group', async ({ page }) => {
+  await openApp(page);
+  await chooseFile(page, START_BUTTON, { name: 'bars.csv', bytes: buildCsv(300) });
+  await pressButton(page, /^New places/);
+  await page.getByText('Bar 3', { exact: true }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    expect(await page.getByText('Bar 299').isVisible()).toBe(true);
+  }).toPass();
+});
+
 test('Undo removes an import of 5,000 places', async ({ page }) => {
-  const names = Array.from({ length: 5000 }, (_, index) => `Bar ${index}`);
-  await importFile(page, 'bars.csv', Buffer.from(['Name', ...names].join('\n')));
+  await importFile(page, 'bars.csv', buildCsv(5000));
 
   await pressButton(page, 'Undo import');
   await pressButton(page, 'Remove');

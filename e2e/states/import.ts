@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { buildZip, readImportFixture } from '../../test/support/importFiles';
+import { buildCsv, buildZip, readImportFixture } from '../../test/support/importFiles';
 import { chooseFile } from '../support/fileActions';
 import { openManualTab } from '../support/formActions';
 import type { ScreenState } from '../support/screenStates';
@@ -28,6 +28,12 @@ async function completeImport(page: Page) {
   await pressButton(page, IMPORT_BUTTON);
 }
 
+async function suspendWrites(page: Page) {
+  await page.evaluate(() => {
+    window.someplace.services.placeRepository.writeRecords = () => new Promise(() => {});
+  });
+}
+
 async function openUnlocatedPlaces(page: Page) {
   await completeImport(page);
   await pressButton(page, 'Find locations');
@@ -51,6 +57,11 @@ export const states: ScreenState[] = [
   },
   { name: 'review', setUp: openReview, getSubject: (page) => getButton(page, IMPORT_BUTTON) },
   {
+    name: 'review-large',
+    setUp: (page) => chooseZip(page, { 'places.csv': buildCsv(10_000) }),
+    getSubject: (page) => getButton(page, /^Without coordinates/),
+  },
+  {
     name: 'review-entries',
     async setUp(page) {
       await openReview(page);
@@ -68,6 +79,24 @@ export const states: ScreenState[] = [
       await completeImport(page);
     },
     getSubject: (page) => getHeading(page, /^Importing/),
+  },
+  {
+    name: 'saving',
+    async setUp(page) {
+      await suspendWrites(page);
+      await completeImport(page);
+    },
+    getSubject: (page) => getHeading(page, 'Saving your places…'),
+  },
+  {
+    name: 'undoing',
+    async setUp(page) {
+      await completeImport(page);
+      await pressButton(page, 'Undo import');
+      await suspendWrites(page);
+      await pressButton(page, 'Remove');
+    },
+    getSubject: (page) => getHeading(page, /^Removing/),
   },
   { name: 'done', setUp: completeImport, getSubject: (page) => getHeading(page, /imported$/) },
   {

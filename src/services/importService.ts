@@ -20,7 +20,10 @@ const PROGRESS_BATCH_SIZE = 500;
 export interface ImportService {
   /** Reads `document`, then deletes it. Writes nothing. */
   reviewDocument(document: PickedDocument): Promise<ImportReview>;
-  /** Adds `places` in one transaction and returns the added records. `onProgress` gets 0 to 1. */
+  /**
+   * Adds `places` in one transaction and returns the added records. `onProgress` reaches 1 before
+   * the write, which is a single statement.
+   */
   importPlaces(
     places: ImportedPlace[],
     fallbackCategory: Category,
@@ -61,6 +64,7 @@ export function createImportService(options: ImportServiceOptions): ImportServic
         }
       }
 
+      onProgress(1);
       return placeRepository.writeRecords('local', async (connection) => {
         // A sync can add the same places while the review is open.
         const savedRecords = await placeRepository.getCachedRecords(connection);

@@ -21,6 +21,7 @@ type RestoreStep =
   | { name: 'unreadable'; error: unknown }
   | RestoreReviewStep
   | { name: 'restoring'; progress: Progress | null }
+  | { name: 'committing' }
   | { name: 'restored'; result: RestoreResult };
 
 export interface RestoreState {
@@ -89,7 +90,11 @@ export function createRestoreStore({
           const result = await restoreService.restoreBackup(
             step.review.backup,
             { ...step.selection, ...options },
-            { signal, onProgress: (progress) => setStep({ name: 'restoring', progress }) },
+            {
+              signal,
+              onProgress: (progress) => setStep({ name: 'restoring', progress }),
+              onCommitStart: () => setStep({ name: 'committing' }),
+            },
           );
           setStep({ name: 'restored', result });
         } catch (error) {

@@ -25,6 +25,12 @@ export function buildZip(files: Record<string, string | Uint8Array>, options = {
   return zipSync(Object.fromEntries(entries), options);
 }
 
+export function buildCsv(rowCount: number) {
+  return strToU8(
+    ['Name', ...Array.from({ length: rowCount }, (_, index) => `Bar ${index}`)].join('\n'),
+  );
+}
+
 export function buildFeature(properties: object, coordinates: unknown[] = [2.2945, 48.8584]) {
   return { type: 'Feature', geometry: { type: 'Point', coordinates }, properties };
 }

@@ -1,6 +1,6 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetFlatList, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ListRenderItemInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -15,10 +15,13 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { RowFrame } from '../rows/RowFrame';
 import { Overlay } from './Overlay';
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+// Fills the tallest sheet, whose height would otherwise grow with each rendered batch.
+const INITIAL_ROW_COUNT = 25;
 
 interface SheetProps {
   title: string;
@@ -85,6 +88,35 @@ export function Sheet({ children, ...headerProps }: SheetProps): ReactNode {
         <SheetHeader {...headerProps} />
         <View style={[styles.content, { paddingBottom }]}>{children}</View>
       </BottomSheetScrollView>
+    </SheetFrame>
+  );
+}
+
+interface ListSheetProps<Item> extends Omit<SheetProps, 'children'> {
+  items: Item[];
+  renderRow: (item: Item) => ReactNode;
+}
+
+/** A `Sheet` that holds one virtualized group of rows. */
+export function ListSheet<Item>({
+  items,
+  renderRow,
+  ...headerProps
+}: ListSheetProps<Item>): ReactNode {
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.md;
+  return (
+    <SheetFrame {...headerProps} isFullHeight={false}>
+      <BottomSheetFlatList
+        data={items}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        ListHeaderComponent={<SheetHeader {...headerProps} />}
+        contentContainerStyle={{ paddingBottom }}
+        renderItem={({ item, index }: ListRenderItemInfo<Item>) => (
+          <RowFrame isFirstInGroup={index === 0} isLastInGroup={index === items.length - 1}>
+            {renderRow(item)}
+          </RowFrame>
+        )}
+      />
     </SheetFrame>
   );
 }

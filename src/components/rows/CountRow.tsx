@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { formatInteger } from '../../domain/formatting/format';
+import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import { AppText } from '../AppText';
 import { Chevron } from './Chevron';
 import { ListRow, type ListRowProps } from './ListRow';
@@ -11,14 +12,17 @@ interface CountRowProps extends Omit<ListRowProps, 'trailing'> {
 
 /** A row of a summary that ends in a number. */
 export function CountRow({ count, ...rowProps }: CountRowProps): ReactNode {
+  const isStacked = useIsStackedLayout();
   const countText = formatInteger(count);
+  const titleWithCount = `${rowProps.title}: ${countText}`;
   return (
     <ListRow
-      aria-label={[`${rowProps.title}: ${countText}`, rowProps.subtitle].filter(Boolean).join('. ')}
+      aria-label={[titleWithCount, rowProps.subtitle].filter(Boolean).join('. ')}
       {...rowProps}
+      title={isStacked ? titleWithCount : rowProps.title}
       trailing={
         <>
-          <AppText weight="semibold">{countText}</AppText>
+          {!isStacked && <AppText weight="semibold">{countText}</AppText>}
           {rowProps.onPress && <Chevron />}
         </>
       }

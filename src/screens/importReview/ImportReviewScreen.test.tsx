@@ -2,7 +2,8 @@ import { screen, within } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 
 import { createPlace } from '../../../test/support/factories';
-import { readImportFixture } from '../../../test/support/importFiles';
+import { buildCsv, readImportFixture } from '../../../test/support/importFiles';
+import { pauseDatabase } from '../../../test/support/pauseDatabase';
 import { renderApp } from '../../../test/support/renderApp';
 import {
   navigateTo,
@@ -100,9 +101,33 @@ test('Undo replaces only the imported places with tombstones', async () => {
   ]);
 });
 
+describe('while Undo is running', () => {
+  let resumeDatabase;
+
+  beforeEach(async () => {
+    const { services } = await openReview('mapstr.geojson');
+    await pressButton('Import 1 place');
+    resumeDatabase = pauseDatabase(services.database);
+    await pressButton('Undo import');
+    await pressButton('Remove');
+  });
+
+  test('the screen says so', () => {
+    expect(getHeading('Removing 1 place…')).toBeOnTheScreen();
+  });
+
+  test('a screen that is opened meanwhile stays open', async () => {
+    await pressButton('Back');
+    await navigateTo('PlaceForm');
+
+    await resumeDatabase();
+
+    expect(getHeading('Add place')).toBeOnTheScreen();
+  });
+});
+
 test('a large import shows its progress and cannot be left', async () => {
-  const names = Array.from({ length: 1000 }, (_, index) => `Bar ${index}`);
-  await openReview('places.csv', { bytes: strToU8(['Name', ...names].join('\n')) });
+  await openReview('places.csv', { bytes: buildCsv(1000) });
 
   await pressButton('Import 1,000 places');
   await pressButton('Back');

@@ -1,10 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 
+import { BusyView } from '../../components/BusyView';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenContent } from '../../components/layout/ScreenContent';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { Spinner } from '../../components/Spinner';
-import { StatusView } from '../../components/StatusView';
 import { UnreadableFile } from '../../components/UnreadableFile';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useStartImport } from '../../hooks/useStartImport';
@@ -20,13 +19,7 @@ function CurrentStep(): ReactNode {
   if (step?.name === 'imported') return <ImportedView placeIds={step.placeIds} />;
   return (
     <ScreenContent>
-      {step?.name === 'reading' && (
-        <StatusView
-          illustration={<Spinner size="large" />}
-          title="Reading your file…"
-          message={fileName}
-        />
-      )}
+      {step?.name === 'reading' && <BusyView title="Reading your file…" message={fileName} />}
       {step?.name === 'unreadable' && (
         <UnreadableFile
           title="Couldn’t read this file"

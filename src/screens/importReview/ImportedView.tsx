@@ -1,5 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
+import { BusyView } from '../../components/BusyView';
 import { Button } from '../../components/Button';
 import { ScreenContent } from '../../components/layout/ScreenContent';
 import { StatusView } from '../../components/StatusView';
@@ -9,14 +10,17 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useOwnScreen } from '../../hooks/useOwnScreen';
 import { useServices } from '../../hooks/useServices';
 import { useShowAllPlaces } from '../../hooks/useShowAllPlaces';
 
 export function ImportedView({ placeIds }: { placeIds: string[] }): ReactNode {
   const { placeService, haptics } = useServices();
   const navigation = useAppNavigation();
+  const { closeScreen } = useOwnScreen();
   const requestConfirmation = useConfirmation();
   const showAllPlaces = useShowAllPlaces();
+  const [isUndoing, setIsUndoing] = useState(false);
   const unlocatedCount = useAppStore(
     'places',
     ({ entriesById }) => placeIds.filter((id) => entriesById.get(id)?.place.lat === null).length,
@@ -33,12 +37,22 @@ export function ImportedView({ placeIds }: { placeIds: string[] }): ReactNode {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    setIsUndoing(true);
     if (await reportFailure('Couldn’t undo the import', placeService.deletePlaces(placeIds))) {
       showToast('Import undone');
-      navigation.goBack();
+      closeScreen();
+    } else {
+      setIsUndoing(false);
     }
   }
 
+  if (isUndoing) {
+    return (
+      <ScreenContent>
+        <BusyView title={`Removing ${countText}…`} />
+      </ScreenContent>
+    );
+  }
   return (
     <ScreenContent>
       <StatusView

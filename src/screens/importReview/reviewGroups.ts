@@ -4,9 +4,6 @@ import { getCountry } from '../../domain/country';
 import type { ImportReview } from '../../domain/import/importReview';
 import type { ImportedPlace, SkipReason } from '../../domain/import/types';
 
-/** The most entries that the sheet of a group lists. */
-const PREVIEW_ENTRY_COUNT = 100;
-
 interface GroupLabels {
   title: string;
   description?: string;
@@ -16,8 +13,7 @@ interface GroupLabels {
 
 /** A row of the review and the content of the sheet that it opens. */
 export interface ReviewGroup extends GroupLabels {
-  count: number;
-  previewEntries: { name: string; detail?: string }[];
+  entries: { name: string; detail?: string }[];
 }
 
 const SKIP_LABELS: Record<SkipReason, GroupLabels> = {
@@ -76,10 +72,8 @@ function buildPlaceGroup(
   places: ImportedPlace[],
   getDetail = describeLocation,
 ): ReviewGroup {
-  const previewEntries = places
-    .slice(0, PREVIEW_ENTRY_COUNT)
-    .map((place) => ({ name: place.name, detail: getDetail(place) }));
-  return { ...labels, count: places.length, previewEntries };
+  const entries = places.map((place) => ({ name: place.name, detail: getDetail(place) }));
+  return { ...labels, entries };
 }
 
 export function getImportedGroups(review: ImportReview): ReviewGroup[] {
@@ -120,13 +114,9 @@ export function getSkippedGroups({ duplicatePlaces, skippedEntries }: ImportRevi
       },
       duplicatePlaces,
     ),
-    ...Object.entries(SKIP_LABELS).map(([reason, labels]) => {
-      const entries = skippedEntries.filter((entry) => entry.reason === reason);
-      return {
-        ...labels,
-        count: entries.length,
-        previewEntries: entries.slice(0, PREVIEW_ENTRY_COUNT),
-      };
-    }),
+    ...Object.entries(SKIP_LABELS).map(([reason, labels]) => ({
+      ...labels,
+      entries: skippedEntries.filter((entry) => entry.reason === reason),
+    })),
   ];
 }

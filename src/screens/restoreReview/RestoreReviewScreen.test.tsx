@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 
 import { buildBackupArchive } from '../../../test/support/backupArchives';
-import { createPhoto, createPlace, createTombstone } from '../../../test/support/factories';
+import { createPhoto, createPlace, createTombstone, LISBON } from '../../../test/support/factories';
+import { pauseDatabase } from '../../../test/support/pauseDatabase';
 import { renderApp } from '../../../test/support/renderApp';
 import {
   navigateTo,
@@ -30,7 +31,7 @@ async function openBackup(bytes, localRecords = []) {
   async function getSavedNames() {
     return (await services.placeRepository.getPlaces()).map((place) => place.name).sort();
   }
-  return { ...device, getSavedNames };
+  return { ...device, services, getSavedNames };
 }
 
 test('the review says what the backup holds', async () => {
@@ -159,4 +160,27 @@ describe('with a file that is not a backup', () => {
 
     expect(screen.getByRole('button', { name: 'Restore' })).toBeOnTheScreen();
   });
+});
+
+test('Cancel is not offered while the places are being committed', async () => {
+  const { services } = await openBackup(archive);
+  jest.spyOn(services.placeRepository, 'writeRecords').mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Restore');
+
+  expect(screen.getByRole('heading', { name: 'Saving your places…' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+});
+
+test('navigation from a screen above a running restore does not cancel it', async () => {
+  const viewpoint = createPlace({ name: 'Viewpoint', ...LISBON });
+  const { services, getSavedNames } = await openBackup(archive, [viewpoint]);
+  const resumeDatabase = pauseDatabase(services.database);
+  await pressButton('Restore');
+  await navigateTo('PlaceDetail', { placeId: viewpoint.id });
+
+  await pressButton('Show on map');
+  await resumeDatabase();
+
+  expect(await getSavedNames()).toEqual(['Kissa Madoka', 'Night Owl', 'Viewpoint']);
 });

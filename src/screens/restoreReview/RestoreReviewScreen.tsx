@@ -1,15 +1,16 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 
+import { BusyView } from '../../components/BusyView';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenContent } from '../../components/layout/ScreenContent';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { PhotoProgress } from '../../components/photos/PhotoProgress';
-import { Spinner } from '../../components/Spinner';
 import { StatusView } from '../../components/StatusView';
 import { UnreadableFile } from '../../components/UnreadableFile';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useOwnScreen } from '../../hooks/useOwnScreen';
 import { usePickDocument } from '../../hooks/usePickDocument';
 import { BackupReview } from './BackupReview';
 import { RestoreComplete } from './RestoreComplete';
@@ -18,15 +19,16 @@ function CurrentStep(): ReactNode {
   const step = useAppStore('restore', (state) => state.step);
   const cancelRestore = useAppStore('restore', (state) => state.cancelRestore);
   const pickBackup = usePickDocument(useAppStore('restore', (state) => state.openBackup));
+  const { revealScreen } = useOwnScreen();
+  const isFocused = useIsFocused();
+  const isRunning = step?.name === 'restoring' || step?.name === 'committing';
   // Going back cancels and returns to the review, which shows that nothing was restored.
-  usePreventRemove(step?.name === 'restoring', cancelRestore);
+  usePreventRemove(isRunning, isFocused ? cancelRestore : revealScreen);
 
   if (step?.name === 'review') return <BackupReview step={step} />;
   return (
     <ScreenContent>
-      {step?.name === 'opening' && (
-        <StatusView illustration={<Spinner size="large" />} title="Reading your backup…" />
-      )}
+      {step?.name === 'opening' && <BusyView title="Reading your backup…" />}
       {step?.name === 'unreadable' && (
         <UnreadableFile
           title="Can’t restore this file"
@@ -40,6 +42,7 @@ function CurrentStep(): ReactNode {
           <Button label="Cancel" variant="text" onPress={cancelRestore} />
         </StatusView>
       )}
+      {step?.name === 'committing' && <BusyView title="Saving your places…" />}
       {step?.name === 'restored' && <RestoreComplete result={step.result} />}
     </ScreenContent>
   );

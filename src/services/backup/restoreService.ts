@@ -31,6 +31,11 @@ export interface RestoreRequest extends RestoreSelection {
   skipsDamagedPhotos?: boolean;
 }
 
+interface RestoreControl extends TaskControl {
+  /** After this call, `signal` has no effect. */
+  onCommitStart?: () => void;
+}
+
 export interface RestoreResult {
   placeCount: number;
   photoCount: number;
@@ -44,7 +49,7 @@ export interface RestoreService {
   restoreBackup(
     backup: Backup,
     request: RestoreRequest,
-    control?: TaskControl,
+    control?: RestoreControl,
   ): Promise<RestoreResult>;
 }
 
@@ -109,6 +114,7 @@ export function createRestoreService(options: RestoreServiceOptions): RestoreSer
       try {
         // Files come first, so a crash cannot leave a restored place without its photo.
         await processSequentially(availablePhotos, { ...control, clock }, copyPhoto);
+        control.onCommitStart?.();
         const records = await commitRecords(backup, request);
         return {
           placeCount: records.filter(isPlace).length,
