@@ -4,6 +4,13 @@ import { expect, test } from '../support/test';
 import { getButton, getHeading, openPlace } from '../support/userActions';
 import { waitForStableLayout } from '../support/waitForStableLayout';
 
+function countVisitedPlaces(page) {
+  return page.evaluate(async () => {
+    const places = await window.someplace.services.placeRepository.getPlaces();
+    return places.filter((place) => place.visited).length;
+  });
+}
+
 test('a list beneath another screen keeps only its visible rows mounted', async ({ page }) => {
   await openApp(page, { seed: 1000 });
 
@@ -20,4 +27,20 @@ test('the country sheet jumps across thousands of unmeasured rows', async ({ pag
   await jumpToCountry(page, 'New Zealand');
 
   await expect(getHeading(page, /^New Zealand,/)).toBeInViewport();
+});
+
+test('a swipe changes no other place when the list reorders during it', async ({ page }) => {
+  await openApp(page, { seed: 1000 });
+  await waitForStableLayout(page);
+  const initialCount = await countVisitedPlaces(page);
+  await page.mouse.move(100, 400);
+  await page.mouse.down();
+  await page.mouse.move(300, 400, { steps: 12 });
+
+  await page.evaluate(() => window.someplace.stores.filter.getState().setSortOrder('newest'));
+  await waitForStableLayout(page);
+  await page.mouse.up();
+  await waitForStableLayout(page);
+
+  expect(await countVisitedPlaces(page)).toBe(initialCount);
 });

@@ -40,7 +40,7 @@ export const PlaceListRow = memo(function PlaceListRow({
 
   return (
     <RowFrame isFirstInGroup={isFirstInGroup} isLastInGroup={isLastInGroup}>
-      <SwipeableRow leadingAction={visitAction} trailingAction={deleteAction}>
+      <SwipeableRow itemId={place.id} leadingAction={visitAction} trailingAction={deleteAction}>
         {(isSwiping) => (
           <PlaceRow
             place={place}

@@ -26,6 +26,8 @@ export interface SwipeAction {
 }
 
 interface SwipeableRowProps {
+  /** A swipe triggers nothing if the list recycles the row for another item meanwhile. */
+  itemId: string;
   /** Triggered by a swipe to the right. */
   leadingAction: SwipeAction;
   trailingAction: SwipeAction;
@@ -34,12 +36,14 @@ interface SwipeableRowProps {
 
 /** Releasing a long swipe triggers its action. The row never stays open, so it is safe to recycle. */
 export function SwipeableRow({
+  itemId,
   leadingAction,
   trailingAction,
   children,
 }: SwipeableRowProps): ReactNode {
   const { colors } = useTheme();
   const offsetX = useSharedValue(0);
+  const swipedItemId = useSharedValue('');
   const [direction, setDirection] = useState(0);
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
@@ -58,9 +62,11 @@ export function SwipeableRow({
   const panGesture = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => swipedItemId.set(itemId))
     .onUpdate((event) => offsetX.set(event.translationX))
     .onEnd((event, isCompleted) => {
-      if (isCompleted) scheduleOnRN(triggerAction, event.translationX);
+      const isSameItem = swipedItemId.get() === itemId;
+      if (isCompleted && isSameItem) scheduleOnRN(triggerAction, event.translationX);
       offsetX.set(withTiming(0, { duration: MOTION_DURATION_MS }));
     });
 
