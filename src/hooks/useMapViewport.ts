@@ -1,11 +1,13 @@
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MapViewport } from '../domain/map/camera';
+import { useIsStackedLayout } from './useIsStackedLayout';
 import { useTheme } from './useTheme';
 
 // Sizes at 100% text. The margins include room for a pin.
 const NAVIGATION_BAR_HEIGHT = 56;
 const MARGINS = { top: 150, right: 96, bottom: 160, left: 40 };
+const STACKED_CALLOUT_MARGIN = 250;
 const BUTTON_COLUMN_MIN_WINDOW_HEIGHT = 600;
 
 /** Text makes up about a third of the height of a control. */
@@ -33,4 +35,13 @@ export function useMapViewport(): MapViewport {
       bottom: MARGINS.bottom * controlScale,
     },
   };
+}
+
+/** The viewport while a place is selected. A stacked card has the name above the other lines. */
+export function useCalloutViewport(): MapViewport {
+  const viewport = useMapViewport();
+  const bottom = STACKED_CALLOUT_MARGIN * useControlScale();
+  return useIsStackedLayout()
+    ? { ...viewport, padding: { ...viewport.padding, bottom } }
+    : viewport;
 }

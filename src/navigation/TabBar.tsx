@@ -18,10 +18,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   // The icons grow at half the rate of the labels, to leave the screen to the content.
   const iconSize = Math.round((ICON_SIZES.lg * (1 + useTheme().textScale)) / 2);
 
-  function selectTab(route: { key: string; name: string }): void {
+  function selectTab(route: { key: string; name: string; params?: object }): void {
     // useScrollToTop listens for this event.
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name);
+    navigation.navigate(route.name, route.params);
   }
 
   return (

@@ -61,12 +61,13 @@ export function getFittingCamera(
   targets: Coordinates[],
   viewport: MapViewport,
   maxZoom: number = MAP_ZOOM.neighborhood,
+  minZoom = 0,
 ): MapCamera {
   if (targets.length === 0) return WORLD_CAMERA;
   const { top, right, bottom, left } = viewport.padding;
   const innerWidth = Math.max(1, viewport.width - left - right);
   const innerHeight = Math.max(1, viewport.height - top - bottom);
-  const minWorldSize = Math.max(viewport.height, getWorldSize(0));
+  const minWorldSize = Math.max(viewport.height, getWorldSize(minZoom));
 
   const points = findDensestGroup(
     targets.map(projectCoordinates),

@@ -45,7 +45,11 @@ export function MapButtons({ hasPins, camera, onAddPlace }: MapButtonsProps): Re
         />
       )}
       {isPermissionGranted && (
-        <LocateButton label="My location" onLocate={(position) => camera.fitTargets([position])} />
+        <LocateButton
+          label="My location"
+          cameraStore={camera.cameraStore}
+          onLocate={(position) => camera.fitTargets([position])}
+        />
       )}
       <IconButton
         icon="add"

@@ -12,6 +12,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import type { TabParams } from '../../types/routes';
 import { MapForeground } from './MapForeground';
+import { useFilterCamera } from './useFilterCamera';
 import { useMapCamera } from './useMapCamera';
 import { useMapPlaces } from './useMapPlaces';
 import { useMapSelection } from './useMapSelection';
@@ -26,6 +27,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>): Re
   const camera = useMapCamera(mapPlaces);
   const selection = useMapSelection(places, camera, route.params);
   const { selectedPlace } = selection;
+  useFilterCamera(mapPlaces, camera, selectedPlace);
   const refreshPosition = useAppStore('position', (state) => state.refreshPosition);
 
   useEffect(() => {

@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { MAP_ZOOM } from '../../constants/map';
 import {
   getFitAllCamera,
   getFittingCamera,
@@ -9,49 +10,59 @@ import {
 import type { Coordinates } from '../../domain/geo';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStores } from '../../hooks/useAppStore';
-import { useMapViewport } from '../../hooks/useMapViewport';
+import { useCalloutViewport, useMapViewport } from '../../hooks/useMapViewport';
 import { createCameraStore, type CameraStore } from '../../stores/cameraStore';
 import type { MapPlaces } from './useMapPlaces';
 
 export interface MapCameraControls {
   cameraStore: CameraStore;
   fitAllPins: () => void;
-  fitTargets: (targets: Coordinates[], maxZoom?: number) => void;
+  fitTargets: (targets: Coordinates[]) => void;
   /** Calls `fitTargets` only if none of the targets is in view. */
-  revealTargets: (targets: Coordinates[], maxZoom?: number) => void;
+  revealTargets: (targets: Coordinates[]) => void;
+  expandCluster: (members: Coordinates[]) => void;
+  /** Centres `pin` in the area above the selected place's card. */
+  centerPin: (pin: Coordinates, zoom?: number) => void;
+  /** Calls `centerPin` only if `pin` is outside that area. */
+  revealPin: (pin: Coordinates, zoom?: number) => void;
 }
 
-/** Starts on all pins, and follows a filter whose matches are out of view. */
-export function useMapCamera({ places, filter }: MapPlaces): MapCameraControls {
+/** The Map tab's camera, which starts on all pins. */
+export function useMapCamera({ places }: MapPlaces): MapCameraControls {
   const stores = useStores();
   const navigation = useAppNavigation();
   const viewport = useMapViewport();
+  const calloutViewport = useCalloutViewport();
   const [cameraStore] = useState(() => createCameraStore(getFittingCamera(places, viewport)));
-  const hasPins = places.length > 0;
-  const hasFittedPinsRef = useRef(hasPins);
 
   function fitAllPins(): void {
     const { camera, moveCamera } = cameraStore.getState();
     moveCamera(getFitAllCamera(places, camera, viewport));
   }
 
-  function fitTargets(targets: Coordinates[], maxZoom?: number): void {
-    cameraStore.getState().moveCamera(getFittingCamera(targets, viewport, maxZoom));
+  function fitTargets(targets: Coordinates[]): void {
+    cameraStore.getState().moveCamera(getFittingCamera(targets, viewport));
   }
 
-  function revealTargets(targets: Coordinates[], maxZoom?: number): void {
+  function revealTargets(targets: Coordinates[]): void {
     const { camera } = cameraStore.getState();
-    if (!targets.some((target) => isInView(target, camera, viewport))) fitTargets(targets, maxZoom);
+    if (!targets.some((target) => isInView(target, camera, viewport))) fitTargets(targets);
   }
 
-  const showPins = useEffectEvent(() => {
-    if (hasFittedPinsRef.current) revealTargets(places);
-    else fitTargets(places);
-    hasFittedPinsRef.current = true;
-  });
-  useEffect(() => {
-    if (hasPins) showPins();
-  }, [filter, hasPins]);
+  function expandCluster(members: Coordinates[]): void {
+    const { camera, moveCamera } = cameraStore.getState();
+    // On a small map, the zoom that fits the members can be too low to separate them.
+    const minZoom = Math.min(camera.zoom + 1, MAP_ZOOM.max);
+    moveCamera(getFittingCamera(members, viewport, MAP_ZOOM.max, minZoom));
+  }
+
+  function centerPin(pin: Coordinates, zoom?: number): void {
+    cameraStore.getState().moveCamera(getFittingCamera([pin], calloutViewport, zoom));
+  }
+
+  function revealPin(pin: Coordinates, zoom?: number): void {
+    if (!isInView(pin, cameraStore.getState().camera, calloutViewport)) centerPin(pin, zoom);
+  }
 
   useEffect(
     () =>
@@ -62,5 +73,13 @@ export function useMapCamera({ places, filter }: MapPlaces): MapCameraControls {
     [navigation, cameraStore, stores],
   );
 
-  return { cameraStore, fitAllPins, fitTargets, revealTargets };
+  return {
+    cameraStore,
+    fitAllPins,
+    fitTargets,
+    revealTargets,
+    expandCluster,
+    centerPin,
+    revealPin,
+  };
 }

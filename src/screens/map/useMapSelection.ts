@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { MAP_ZOOM } from '../../constants/map';
+import { hasCoordinates } from '../../domain/geo';
 import { areColocated } from '../../domain/map/camera';
-import { getLocatedPlaces, type LocatedPlace } from '../../domain/map/features';
+import type { LocatedPlace } from '../../domain/map/features';
 import { findPressedPlaces, type FeaturePress } from '../../domain/map/pressedPlaces';
 import { useStores } from '../../hooks/useAppStore';
 import { useRevealPlace } from '../../hooks/useRevealPlace';
@@ -42,7 +42,7 @@ function findColocatedPlaces(
 /** `request` is the route's parameter object, which is new on each navigation to a place. */
 export function useMapSelection(
   places: LocatedPlace[],
-  { cameraStore, fitTargets, revealTargets }: MapCameraControls,
+  { cameraStore, expandCluster, centerPin, revealPin }: MapCameraControls,
   request: TabParams['Map'],
 ): MapSelection {
   const stores = useStores();
@@ -59,7 +59,7 @@ export function useMapSelection(
   function selectPlace(place: LocatedPlace | null, nextAnchorId?: string): void {
     Keyboard.dismiss();
     setChoice({ request, placeId: place?.id, anchorId: nextAnchorId ?? place?.id });
-    if (place) revealTargets([place], cameraStore.getState().camera.zoom);
+    if (place) revealPin(place, cameraStore.getState().camera.zoom);
   }
 
   function selectNeighbor(offset: number): void {
@@ -73,19 +73,25 @@ export function useMapSelection(
       selectPlace(pressedPlaces[0] ?? null);
     } else {
       selectPlace(null);
-      fitTargets(pressedPlaces, MAP_ZOOM.max);
+      expandCluster(pressedPlaces);
     }
   }
 
   const showRequestedPlace = useEffectEvent((requestedId: string) => {
-    const entry = stores.places.getState().entriesById.get(requestedId);
-    if (!entry) return;
+    const place = stores.places.getState().entriesById.get(requestedId)?.place;
+    if (!place || !hasCoordinates(place)) return;
     revealPlace(requestedId);
-    fitTargets(getLocatedPlaces([entry]));
+    centerPin(place);
   });
   useEffect(() => {
     if (request) showRequestedPlace(request.placeId);
   }, [request]);
+
+  // An edit or a sync can move the selected place.
+  const revealSelectedPin = useEffectEvent(() => {
+    if (selectedPlace) revealPin(selectedPlace);
+  });
+  useEffect(() => revealSelectedPin(), [selectedPlace?.lat, selectedPlace?.lng]);
 
   return { selectedPlace, colocatedPlaces, selectPlace, selectNeighbor, handleFeaturePress };
 }

@@ -78,7 +78,11 @@ export function PinPickerScreen({ route, navigation }: StackScreenProps<'PinPick
         />
         <PinSearch cameraStore={cameraStore} onSelect={movePinAndCamera}>
           <MapControls cameraStore={cameraStore}>
-            <LocateButton label="Use my location" onLocate={handleLocate} />
+            <LocateButton
+              label="Use my location"
+              cameraStore={cameraStore}
+              onLocate={handleLocate}
+            />
           </MapControls>
           <PinCard
             pin={pin}
