@@ -1,14 +1,6 @@
-import {
-  buildTombstone,
-  getNextUpdatedAt,
-  isPlace,
-  type Place,
-  type PlaceRecord,
-  type Tombstone,
-} from '../place';
+import { getNextUpdatedAt, isPlace, type Place, type PlaceRecord, type Tombstone } from '../place';
 import { findNewerRecords } from '../sync/mergeRecords';
 import { compareStrings } from '../text';
-import { findImportedCopies } from './importedCopies';
 
 /** The result of merging a backup into this device's records. */
 export interface RestorePlan {
@@ -24,8 +16,6 @@ export interface RestorePlan {
   removablePlaces: Place[];
   /** The tombstones that win the merge, those of `removablePlaces` included. */
   tombstones: Tombstone[];
-  /** Tombstones for imported copies, by the id of the place in the backup that replaces each. */
-  copyTombstones: Map<string, Tombstone>;
 }
 
 /** The user's decisions on the review screen, as place ids. */
@@ -48,7 +38,6 @@ export function planRestore(
     recoverablePlaces: [],
     removablePlaces: [],
     tombstones: [],
-    copyTombstones: new Map(),
   };
 
   for (const record of backupRecords) {
@@ -67,13 +56,6 @@ export function planRestore(
       plan.unchangedCount += 1;
     }
   }
-
-  const backupIds = new Set(backupRecords.map(({ id }) => id));
-  const copies = findImportedCopies(
-    [...plan.newPlaces, ...plan.recoverablePlaces],
-    localRecords.filter(({ id }) => !backupIds.has(id)),
-  );
-  for (const [id, copy] of copies) plan.copyTombstones.set(id, buildTombstone(copy, now));
 
   // A deletion by mistake is most likely a recent one.
   const getDeletedAt = ({ id }: Place): string => localRecordsById.get(id)?.updatedAt ?? '';
@@ -98,14 +80,10 @@ export function countChangedPlaces(plan: RestorePlan, selection: RestoreSelectio
 
 export function getRecordsToWrite(plan: RestorePlan, selection: RestoreSelection): PlaceRecord[] {
   const removableIds = new Set(plan.removablePlaces.map((place) => place.id));
-  const addedPlaces = [
-    ...plan.newPlaces,
-    ...plan.recoverablePlaces.filter(({ id }) => selection.recoveredIds.has(id)),
-  ];
   return [
-    ...addedPlaces,
-    ...addedPlaces.flatMap(({ id }) => plan.copyTombstones.get(id) ?? []),
+    ...plan.newPlaces,
     ...plan.updatedPlaces,
+    ...plan.recoverablePlaces.filter(({ id }) => selection.recoveredIds.has(id)),
     ...plan.tombstones.filter(({ id }) => !removableIds.has(id) || selection.removedIds.has(id)),
   ];
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createPlace, LISBON, offsetNorth } from '../../../test/support/factories';
 import { fireMapEvent, getMap, getPinLabels, openMap, pressPin } from '../../../test/support/map';
-import { createTestDevice, renderApp } from '../../../test/support/renderApp';
+import { createTestDevice } from '../../../test/support/renderApp';
 import {
   enterText,
   performAction,

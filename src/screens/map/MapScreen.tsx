@@ -27,7 +27,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabParams, 'Map'>): Re
   const camera = useMapCamera(mapPlaces);
   const selection = useMapSelection(places, camera, route.params);
   const { selectedPlace } = selection;
-  useFilterCamera(mapPlaces, camera, selectedPlace);
+  useFilterCamera(mapPlaces, camera, selectedPlace !== null);
   const refreshPosition = useAppStore('position', (state) => state.refreshPosition);
 
   useEffect(() => {

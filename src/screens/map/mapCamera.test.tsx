@@ -93,6 +93,17 @@ describe('camera', () => {
     expectCameraNear(TOKYO);
   });
 
+  test('a filter change does not return to a selected place that is out of view', async () => {
+    await openMap([cafe, { ...bar, ...TOKYO }]);
+    await pressPin(cafe);
+    await fireMapEvent('cameraChange', { center: TOKYO, zoom: 10 });
+    const { cameraTarget } = getMap().props;
+
+    await pressControl('switch', 'Show visited');
+
+    expect(getMap().props.cameraTarget).toBe(cameraTarget);
+  });
+
   test('a theme change keeps the view', async () => {
     const { services } = await openMap([cafe]);
     await pressButton('Fit all pins');

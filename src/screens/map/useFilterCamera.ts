@@ -1,27 +1,24 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { MAP_ZOOM } from '../../constants/map';
-import type { Coordinates } from '../../domain/geo';
 import type { MapCameraControls } from './useMapCamera';
 import type { MapPlaces } from './useMapPlaces';
 
-/** Keeps a match in view when the filter changes, and shows the first pins of an empty map. */
+/** Shows the matches of a changed filter, and the first pins of an empty map. */
 export function useFilterCamera(
   { places, filter }: MapPlaces,
-  { cameraStore, fitTargets, revealTargets, revealPin }: MapCameraControls,
-  selectedPin: Coordinates | null,
+  { fitTargets, revealTargets }: MapCameraControls,
+  hasSelection: boolean,
 ): void {
   const hasPins = places.length > 0;
   const hasFittedPinsRef = useRef(hasPins);
 
   const showMatches = useEffectEvent(() => {
-    // The first letters of a query zoom far out, from where its final matches count as in view.
-    const isDistantSearch =
-      filter.query !== '' && cameraStore.getState().camera.zoom < MAP_ZOOM.country;
-    if (selectedPin) revealPin(selectedPin);
-    else if (isDistantSearch || !hasFittedPinsRef.current) fitTargets(places);
-    else revealTargets(places);
+    const hasFittedPins = hasFittedPinsRef.current;
     hasFittedPinsRef.current = true;
+    // The selected place is a match, and the camera can be on its way there.
+    if (hasSelection) return;
+    if (hasFittedPins) revealTargets(places, { canZoomIn: filter.query !== '' });
+    else fitTargets(places);
   });
   useEffect(() => {
     if (hasPins) showMatches();

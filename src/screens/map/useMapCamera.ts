@@ -18,8 +18,8 @@ export interface MapCameraControls {
   cameraStore: CameraStore;
   fitAllPins: () => void;
   fitTargets: (targets: Coordinates[]) => void;
-  /** Calls `fitTargets` only if none of the targets is in view. */
-  revealTargets: (targets: Coordinates[]) => void;
+  /** Fits the targets if none is in view, or, with `canZoomIn`, if that shows them closer. */
+  revealTargets: (targets: Coordinates[], options: { canZoomIn: boolean }) => void;
   expandCluster: (members: Coordinates[]) => void;
   /** Centres `pin` in the area above the selected place's card. */
   centerPin: (pin: Coordinates, zoom?: number) => void;
@@ -44,9 +44,12 @@ export function useMapCamera({ places }: MapPlaces): MapCameraControls {
     cameraStore.getState().moveCamera(getFittingCamera(targets, viewport));
   }
 
-  function revealTargets(targets: Coordinates[]): void {
+  function revealTargets(targets: Coordinates[], { canZoomIn }: { canZoomIn: boolean }): void {
     const { camera } = cameraStore.getState();
-    if (!targets.some((target) => isInView(target, camera, viewport))) fitTargets(targets);
+    const isAnyInView = targets.some((target) => isInView(target, camera, viewport));
+    if (!isAnyInView || (canZoomIn && getFittingCamera(targets, viewport).zoom > camera.zoom)) {
+      fitTargets(targets);
+    }
   }
 
   function expandCluster(members: Coordinates[]): void {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { hasCoordinates } from '../../domain/geo';
@@ -88,10 +88,14 @@ export function useMapSelection(
   }, [request]);
 
   // An edit or a sync can move the selected place.
-  const revealSelectedPin = useEffectEvent(() => {
-    if (selectedPlace) revealPin(selectedPlace);
+  const previousPlaceRef = useRef(selectedPlace);
+  const followMovedPlace = useEffectEvent((place: LocatedPlace | null) => {
+    const previousPlace = previousPlaceRef.current;
+    previousPlaceRef.current = place;
+    if (!place || place.id !== previousPlace?.id) return;
+    if (!areColocated([previousPlace, place])) revealPin(place);
   });
-  useEffect(() => revealSelectedPin(), [selectedPlace?.lat, selectedPlace?.lng]);
+  useEffect(() => followMovedPlace(selectedPlace), [selectedPlace]);
 
   return { selectedPlace, colocatedPlaces, selectPlace, selectNeighbor, handleFeaturePress };
 }

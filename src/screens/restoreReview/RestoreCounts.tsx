@@ -19,12 +19,6 @@ export function RestoreCounts({ review, requiredPhotos }: RestoreCountsProps): R
       icon: 'sync-outline',
       count: plan.updatedPlaces.length,
     },
-    {
-      title: 'Imported copies',
-      subtitle: 'Replaced by the same places from the backup',
-      icon: 'copy-outline',
-      count: plan.copyTombstones.size,
-    },
     { title: 'Photos to add', icon: 'image-outline', count: requiredPhotos.availablePhotos.length },
     {
       title: 'Already saved',
