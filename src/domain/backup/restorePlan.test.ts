@@ -1,4 +1,4 @@
-import { createPlace, createTombstone } from '../../../test/support/factories';
+import { createPhoto, createPlace, createTombstone } from '../../../test/support/factories';
 import { mergeRecords } from '../sync/mergeRecords';
 import { getDefaultSelection, getRecordsToWrite, planRestore } from './restorePlan';
 
@@ -80,5 +80,46 @@ test('the plan separates new, updated and unchanged places', () => {
     newPlaces: [newPlace],
     updatedPlaces: [laterEdit],
     unchangedCount: 1,
+  });
+});
+
+describe('a place that was imported from an export', () => {
+  const copy = { ...place, id: createPlace().id, updatedAt: '2027-01-03T10:00:00.000Z' };
+  const placeWithPhoto = { ...place, photoId: createPhoto().id };
+
+  test('is not added again', () => {
+    expect(getWrites({ local: [copy], backup: [place] })).toEqual([]);
+  });
+
+  test('gains the photo of its original', () => {
+    expect(getWrites({ local: [copy], backup: [placeWithPhoto] })).toMatchObject([
+      { id: copy.id, photoId: placeWithPhoto.photoId },
+    ]);
+  });
+
+  test('keeps an edit that another device made before the restore', () => {
+    const remoteEdit = { ...copy, note: 'Cash only', updatedAt: '2027-01-04T10:00:00.000Z' };
+
+    const writes = getWrites({ local: [copy], backup: [placeWithPhoto] });
+
+    expect(mergeRecords(writes, [remoteEdit])).toEqual([remoteEdit]);
+  });
+
+  test('is kept beside its original after an edit', () => {
+    const editedCopy = { ...copy, note: 'Closed on Mondays' };
+
+    expect(getWrites({ local: [editedCopy], backup: [place] })).toEqual([place]);
+  });
+
+  test('is kept beside an original with another photo', () => {
+    const local = [{ ...copy, photoId: createPhoto().id }];
+
+    expect(getWrites({ local, backup: [placeWithPhoto] })).toEqual([placeWithPhoto]);
+  });
+
+  test('substitutes for only one of two equal originals', () => {
+    const secondOriginal = { ...placeWithPhoto, id: createPlace().id };
+
+    expect(getWrites({ local: [copy], backup: [place, secondOriginal] })).toEqual([secondOriginal]);
   });
 });

@@ -1,6 +1,7 @@
 import { getNextUpdatedAt, isPlace, type Place, type PlaceRecord, type Tombstone } from '../place';
 import { findNewerRecords } from '../sync/mergeRecords';
 import { compareStrings } from '../text';
+import { substituteImportedCopies } from './importedCopies';
 
 /** The result of merging a backup into this device's records. */
 export interface RestorePlan {
@@ -30,7 +31,8 @@ export function planRestore(
   now: Date,
 ): RestorePlan {
   const localRecordsById = new Map(localRecords.map((record) => [record.id, record]));
-  const newerRecords = new Set(findNewerRecords(localRecords, backupRecords));
+  const records = substituteImportedCopies(localRecords, backupRecords);
+  const newerRecords = new Set(findNewerRecords(localRecords, records));
   const plan: RestorePlan = {
     newPlaces: [],
     updatedPlaces: [],
@@ -40,7 +42,7 @@ export function planRestore(
     tombstones: [],
   };
 
-  for (const record of backupRecords) {
+  for (const record of records) {
     const localRecord = localRecordsById.get(record.id);
     const isSaved = localRecord !== undefined && isPlace(localRecord);
     if (record.deleted) {
