@@ -13,7 +13,7 @@ import {
 } from '../support/userActions';
 
 const PLACES_ABOVE_REGION_LIMIT = Array.from({ length: MAX_REGION_COUNT + 1 }, () =>
-  createPlace({ ...LISBON, remind: true }),
+  createPlace({ ...LISBON, countryCode: 'PT', remind: true }),
 );
 
 export const states: ScreenState[] = [

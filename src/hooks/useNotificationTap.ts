@@ -37,7 +37,7 @@ export function useNotificationTap(): void {
       if (routes.every((route) => CLOSABLE_ROUTES.includes(route.name))) {
         navigation.popTo('Tabs', { screen: 'Places' });
       }
-      navigation.navigate('PlaceDetail', { placeId });
+      navigation.push('PlaceDetail', { placeId });
     }
 
     openTappedPlace();

@@ -56,7 +56,10 @@ export function createRestoreStore({
 
     return {
       step: null,
-      cancelRestore: () => restoreController?.abort(),
+
+      cancelRestore() {
+        if (get().step?.name === 'restoring') restoreController?.abort();
+      },
 
       async openBackup(pickedDocument) {
         get().closeBackup();

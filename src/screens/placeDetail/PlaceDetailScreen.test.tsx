@@ -109,3 +109,15 @@ test('a slow deletion does not close a screen that was opened meanwhile', async 
 
   expect(screen.getByRole('heading', { name: 'Add place' })).toBeOnTheScreen();
 });
+
+test('a slow save of a closed form does not reopen the place', async () => {
+  const resumeDatabase = pauseDatabase(services.database);
+  await pressButton('Edit');
+  await pressButton('Save');
+  await pressButton('Cancel');
+  await pressButton('Back');
+
+  await resumeDatabase();
+
+  expect(screen.getByRole('tab', { name: 'Places' })).toBeSelected();
+});

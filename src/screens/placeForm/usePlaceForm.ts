@@ -76,6 +76,8 @@ export function usePlaceForm(
     saveStatusRef.current = 'saved';
     haptics.playSuccess();
     revealScreen();
+    // An unchanged form can be closed while it is saving.
+    if (!navigation.isFocused()) return;
     if (savedPlace) navigation.popTo('PlaceDetail', { placeId });
     else navigation.replace('PlaceDetail', { placeId });
   }

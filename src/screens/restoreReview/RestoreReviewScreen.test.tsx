@@ -184,3 +184,16 @@ test('navigation from a screen above a running restore does not cancel it', asyn
 
   expect(await getSavedNames()).toEqual(['Kissa Madoka', 'Night Owl', 'Viewpoint']);
 });
+
+test('Back during the commit does not hide its failure', async () => {
+  const { services } = await openBackup(archive);
+  let rejectCommit;
+  const commit = new Promise((_resolve, reject) => (rejectCommit = reject));
+  jest.spyOn(services.placeRepository, 'writeRecords').mockReturnValue(commit);
+  await pressButton('Restore');
+
+  await pressButton('Back');
+  await performAction(() => rejectCommit(new Error('database or disk is full')));
+
+  expect(screen.getByText('Couldn’t restore')).toBeOnTheScreen();
+});
