@@ -44,3 +44,21 @@ test('a swipe changes no other place when the list reorders during it', async ({
 
   expect(await countVisitedPlaces(page)).toBe(initialCount);
 });
+
+test('the visible rows stay in position when places above them are deleted', async ({ page }) => {
+  await openApp(page, { seed: 1000 });
+  await jumpToCountry(page, 'Portugal');
+  const header = getHeading(page, /^Portugal,/);
+  await waitForStableLayout(page);
+  const initialBox = await header.boundingBox();
+
+  await page.evaluate(async () => {
+    const { placeRepository, placeService } = window.someplace.services;
+    const places = await placeRepository.getPlaces();
+    const ids = places.filter((place) => place.countryCode === 'FR').map((place) => place.id);
+    await placeService.deletePlaces(ids);
+  });
+  await waitForStableLayout(page);
+
+  expect(Math.abs((await header.boundingBox()).y - initialBox.y)).toBeLessThan(2);
+});

@@ -16,11 +16,12 @@ import { NoMatches } from './NoMatches';
 import { PlaceListHeader } from './PlaceListHeader';
 import { PlaceListRow } from './PlaceListRow';
 import { usePlaceList } from './usePlaceList';
+import { useScrollAnchor } from './useScrollAnchor';
 
 // The window height, at 100% text size, that leaves room for rows below a fixed header.
 const FIXED_HEADER_MIN_HEIGHT = 680;
 
-// FlashList otherwise keeps its scroll anchor, which hides filtered results.
+// `useScrollAnchor` replaces FlashList's anchor.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
 // Every filter change also renders the rows within this distance of the screen.
@@ -42,6 +43,7 @@ export function PlaceList(): ReactNode {
   const textScale = useFocusedValue(useTheme().textScale);
   const isHeaderFixed = useSafeAreaFrame().height >= FIXED_HEADER_MIN_HEIGHT * textScale;
 
+  useScrollAnchor(listRef, items);
   useScrollToTop(listRef);
   useEffect(
     () => stores.filter.subscribe(() => listRef.current?.scrollToTop({ animated: false })),
