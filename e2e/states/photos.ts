@@ -9,6 +9,15 @@ import { getAlert, getButton, getHeading, openPlace, pressButton } from '../supp
 const PLACE_WITH_PHOTO = 'Miradouro da Graça';
 const PLACE_WITHOUT_PHOTO = 'Museo del Prado';
 
+async function deletePhotoFiles(page: Page) {
+  await page.evaluate(async () => {
+    const { services, fakes } = window.someplace;
+    for (const photoId of await services.photoFiles.listPhotoIds()) {
+      await fakes.fileStorage.deleteFile(`photos/${photoId}.jpg`);
+    }
+  });
+}
+
 async function openAddPhotoSheet(page: Page) {
   await openPlace(page, PLACE_WITHOUT_PHOTO);
   await pressButton(page, 'Add a photo');
@@ -78,17 +87,22 @@ const sampleStates: ScreenState[] = [
     getSubject: (page) => getAlert(page, 'Couldn’t add the photo'),
   },
   {
-    name: 'form-missing-file',
+    name: 'detail-missing-file',
     async setUp(page) {
-      await page.evaluate(async () => {
-        const { services, fakes } = window.someplace;
-        for (const photoId of await services.photoFiles.listPhotoIds()) {
-          await fakes.fileStorage.deleteFile(`photos/${photoId}.jpg`);
-        }
-      });
-      await editPlace(page, PLACE_WITH_PHOTO);
+      await deletePhotoFiles(page);
+      await openPlace(page, PLACE_WITH_PHOTO);
     },
     getSubject: (page) => page.getByText('This photo isn’t available on this phone.'),
+  },
+  {
+    name: 'form-missing-file',
+    async setUp(page) {
+      await deletePhotoFiles(page);
+      await editPlace(page, PLACE_WITH_PHOTO);
+      await getHeading(page, 'Edit place').waitFor();
+    },
+    // The detail screen beneath the form has the same text.
+    getSubject: (page) => page.getByText('This photo isn’t available on this phone.').last(),
   },
 ];
 

@@ -1,7 +1,9 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import { describeError } from '../domain/errors';
 import type { PlaceDraft } from '../domain/placeDraft';
 import type { PhotoSource } from '../types/photos';
+import { showErrorToast } from './toast';
 import { useServices } from './useServices';
 
 export interface PhotoPickerState {
@@ -24,6 +26,19 @@ export function usePhotoPicker(
   // A ref, because the second tap of a double tap arrives before the next render.
   const activePickRef = useRef<Promise<void> | null>(null);
 
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  function reportError(pickError: unknown): void {
+    if (isMountedRef.current) setError(pickError);
+    else showErrorToast('Couldn’t add the photo', describeError(pickError));
+  }
+
   async function pickAndAttachPhoto(source: PhotoSource): Promise<void> {
     const photoId = await photoService.pickPhoto(source, getDraft());
     if (photoId !== null) await attachPhoto(photoId);
@@ -32,7 +47,7 @@ export function usePhotoPicker(
   async function runPick(source: PhotoSource): Promise<void> {
     setError(null);
     setIsBusy(true);
-    await pickAndAttachPhoto(source).catch(setError);
+    await pickAndAttachPhoto(source).catch(reportError);
     setIsBusy(false);
     activePickRef.current = null;
   }

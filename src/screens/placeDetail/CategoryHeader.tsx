@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { CATEGORY_ICONS } from '../../constants/categories';
 import { RADIUS, SCREEN_MARGIN, SIZES, SPACING } from '../../constants/layout';
@@ -17,13 +18,19 @@ interface CategoryHeaderProps {
 }
 
 export function CategoryHeader({ place, minHeight }: CategoryHeaderProps): ReactNode {
-  const { id, category } = place;
+  const { id, category, photoId } = place;
   const backgroundColor = getTintColor(useTheme(), category);
   const paddingTop = useSafeAreaInsets().top + TOOLBAR_HEIGHT - SPACING.sm;
   return (
     <View style={[styles.header, { minHeight, paddingTop, backgroundColor }]}>
       <Icon name={CATEGORY_ICONS[category]} size={SIZES.thumbnail} color={category} isFixedSize />
-      <AddPhotoButton placeId={id} />
+      {photoId === null ? (
+        <AddPhotoButton placeId={id} />
+      ) : (
+        <AppText variant="label" weight="regular" align="center">
+          This photo isn’t available on this phone.
+        </AppText>
+      )}
     </View>
   );
 }

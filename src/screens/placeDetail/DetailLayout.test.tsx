@@ -58,10 +58,25 @@ test('a denied library offers the settings and the camera', async () => {
   expect(screen.getByRole('button', { name: 'Take a photo' })).toBeEnabled();
 });
 
-test('a photo without a file is shown as no photo', async () => {
+test('a failure after leaving the place is still shown', async () => {
+  const { services } = await openDetail(null);
+  let rejectPick;
+  const pick = new Promise((_resolve, reject) => (rejectPick = reject));
+  jest.spyOn(services.photoService, 'pickPhoto').mockReturnValue(pick);
+  await pressButton('Add a photo');
+  await pressButton('Choose from library');
+  await pressButton('Back');
+
+  await performAction(() => rejectPick(new Error('ENOSPC')));
+
+  expect(screen.getByText('Couldn’t add the photo')).toBeOnTheScreen();
+});
+
+test('a photo that sync has not delivered cannot be overwritten by Add a photo', async () => {
   await openDetail(PHOTO_ID);
 
-  expect(screen.getByRole('button', { name: 'Add a photo' })).toBeOnTheScreen();
+  expect(screen.getByText('This photo isn’t available on this phone.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull();
 });
 
 test('the photo appears when sync delivers its file', async () => {
