@@ -52,7 +52,7 @@ export function ReminderSetupSheet({ onClose }: { onClose: () => void }): ReactN
         Reminders never send your location anywhere.
       </AppText>
       <ButtonRow>
-        <Button label="Not now" variant="outlined" onPress={onClose} />
+        <Button label="Not now" variant="outlined" disabled={isRequesting} onPress={onClose} />
         <Button label="Continue" isBusy={isRequesting} onPress={continueSetup} />
       </ButtonRow>
     </Sheet>
