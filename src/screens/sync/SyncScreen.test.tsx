@@ -206,3 +206,30 @@ test('leaving with unsaved server details asks first', async () => {
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('leaving while a new account is being checked saves nothing', async () => {
+  const server = await startTestServer();
+  const { device, services } = await renderSyncScreen();
+  const connect = jest.spyOn(services.syncService, 'connect');
+  let resumeServer;
+  const pause = new Promise((resolve) => (resumeServer = resolve));
+  server.interceptRequest = () => pause;
+  await enterAccount(server.url);
+  await pressButton('Sync now');
+
+  await pressButton('Back');
+  await pressButton('Discard');
+  resumeServer();
+  await performAction(() => connect.mock.results[0].value);
+
+  expect(device.secretStorage.secrets.size).toBe(0);
+});
+
+test('a later sync replaces a passed test of the saved account', async () => {
+  const { services } = await renderConnectedScreen();
+  await pressAndWaitForRequests('Test connection');
+
+  await performAction(() => services.syncService.syncNow());
+
+  expect(screen.queryByText('The connection works')).toBeNull();
+});

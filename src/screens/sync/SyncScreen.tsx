@@ -19,7 +19,7 @@ import { SyncNotice } from './SyncNotice';
 import { useSyncForm } from './useSyncForm';
 
 export function SyncScreen(): ReactNode {
-  const { form, connectionTest, testConnection, connectAndSync, confirmAndDisconnect } =
+  const { form, isDirty, connectionTest, testConnection, connectAndSync, confirmAndDisconnect } =
     useSyncForm();
   const summary = useSyncSummary();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -63,7 +63,7 @@ export function SyncScreen(): ReactNode {
           <Button
             label="Sync now"
             icon="sync"
-            isBusy={isConnecting || summary.state === 'syncing'}
+            isBusy={isConnecting || (summary.state === 'syncing' && !isDirty)}
             disabled={isTesting}
             onPress={() => submitForm(connectAndSync)}
           />

@@ -24,6 +24,7 @@ export type ConnectionTest =
 
 interface SyncForm {
   form: UseFormReturn<SyncAccount>;
+  isDirty: boolean;
   /** Null until the current values have been tested. */
   connectionTest: ConnectionTest | null;
   testConnection: (account: SyncAccount) => Promise<void>;
@@ -40,6 +41,7 @@ export function useSyncForm(): SyncForm {
   const syncUser = useAppStore('settings', (state) => state.syncUser);
   const [connectionTest, setConnectionTest] = useState<ConnectionTest | null>(null);
   const confirmedUrlRef = useRef(syncUrl);
+  const connectControllerRef = useRef<AbortController | null>(null);
 
   // The saved password is never read into the form, so it cannot be revealed there.
   const form = useForm<SyncAccount>({
@@ -58,8 +60,18 @@ export function useSyncForm(): SyncForm {
     [form],
   );
 
+  // A passed test of the saved account must not hide a later sync's progress or error.
+  const hasSavedAccountPassed = connectionTest?.state === 'passed' && !isDirty;
+  useEffect(() => {
+    if (hasSavedAccountPassed) return syncService.subscribe(() => setConnectionTest(null));
+  }, [hasSavedAccountPassed, syncService]);
+
   usePreventRemove(isDirty, async ({ data }) => {
     revealScreen();
+    if (connectionTest?.state === 'connecting') {
+      connectControllerRef.current?.abort();
+      setConnectionTest(null);
+    }
     if (await requestConfirmation(DISCARD_CONFIRMATION)) navigation.dispatch(data.action);
   });
 
@@ -90,13 +102,16 @@ export function useSyncForm(): SyncForm {
   async function connectAndSync(account: SyncAccount): Promise<void> {
     if (!(await confirmTransport(account.url))) return;
     setConnectionTest({ state: 'connecting' });
+    connectControllerRef.current = new AbortController();
+    const { signal } = connectControllerRef.current;
     try {
-      await syncService.connect(account);
+      await syncService.connect(account, signal);
+      if (signal.aborted) return;
       form.reset({ ...account, password: '' });
       setConnectionTest(null);
       await syncService.syncNow();
     } catch (error) {
-      showTestError(error);
+      if (!signal.aborted) showTestError(error);
     }
   }
 
@@ -107,5 +122,5 @@ export function useSyncForm(): SyncForm {
     }
   }
 
-  return { form, connectionTest, testConnection, connectAndSync, confirmAndDisconnect };
+  return { form, isDirty, connectionTest, testConnection, connectAndSync, confirmAndDisconnect };
 }

@@ -46,6 +46,20 @@ test('a new device has its places before the first photo download', async () => 
   expect(placeNames).toEqual(['Bar']);
 });
 
+test('a photo that is deleted while it is queued for upload causes no error', async () => {
+  const { server, phone } = await createSyncFixture();
+  await addPlacesWithPhotos(phone, 40);
+  const placeIds = (await phone.placeRepository.getPlaces()).map(({ id }) => id);
+  server.interceptOnce(
+    isPhotoUpload,
+    async () => void (await phone.placeService.deletePlaces(placeIds)),
+  );
+
+  await phone.syncNow();
+
+  expect(await phone.getLastError()).toBeNull();
+});
+
 test('photo downloads report progress', async () => {
   const { phone, tablet } = await createSyncFixture();
   await addPlacesWithPhotos(phone, 8);

@@ -65,6 +65,19 @@ async function transferPhotos<Item>(
   return errorCodes[0] ?? null;
 }
 
+/** Returns null if the user has deleted the photo since it was queued. */
+async function readQueuedPhoto(
+  { photoFiles }: SyncContext,
+  id: string,
+): Promise<Uint8Array | null> {
+  try {
+    return await photoFiles.readPhoto(id);
+  } catch (error) {
+    if ((await photoFiles.listPhotoIds()).includes(id)) throw error;
+    return null;
+  }
+}
+
 /** Uploads each of `photos` that this device has and the server lacks. */
 export async function uploadPhotos(
   context: SyncContext,
@@ -87,7 +100,9 @@ export async function uploadPhotos(
   }
 
   const errorCode = await transferPhotos(context, 'uploadingPhotos', pendingIds, async (id) => {
-    await client.uploadBytes(getPhotoPath(id), await photoFiles.readPhoto(id), 'image/jpeg');
+    const bytes = await readQueuedPhoto(context, id);
+    if (bytes === null) return;
+    await client.uploadBytes(getPhotoPath(id), bytes, 'image/jpeg');
     uploadedIds.push(id);
   });
   await syncRepository.markPhotosUploaded(uploadedIds);

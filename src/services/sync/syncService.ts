@@ -17,8 +17,11 @@ export interface SyncService {
   start(): Promise<void>;
   /** Creates the directory if it is missing, and saves nothing. Rejects with `SyncError`. */
   testConnection(account: SyncAccount): Promise<void>;
-  /** Saves `account`. Another URL or username must pass `testConnection` first. */
-  connect(account: SyncAccount): Promise<void>;
+  /**
+   * Saves `account`. Another URL or username must pass `testConnection` first, and is not saved if
+   * `signal` aborts meanwhile.
+   */
+  connect(account: SyncAccount, signal?: AbortSignal): Promise<void>;
   /** Never rejects: an error goes to the status and to `lastSyncError`. */
   syncNow(): Promise<void>;
   /** Cancels a running sync and clears the credentials. Places and photos are kept. */
@@ -70,12 +73,13 @@ export function createSyncService(options: SyncServiceOptions): SyncService {
       await cleanUpWithoutAccount().catch(ignoreError);
     },
 
-    async connect(account) {
+    async connect(account, signal) {
       const { syncUrl, syncUser } = await settingsRepository.getSettings();
       if (account.url !== syncUrl || account.username !== syncUser) {
         const newAccount = await resolvePassword(account);
         // A mistyped URL must not replace a working one or receive automatic retries.
         await testConnection(newAccount);
+        if (signal?.aborted) return;
         await runner.changeAccount(() => accountStorage.replaceAccount(newAccount));
       } else if (account.password !== '') {
         await runner.changeAccount(() => accountStorage.replacePassword(account.password));
