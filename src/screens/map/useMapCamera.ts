@@ -45,11 +45,11 @@ export function useMapCamera({ places }: MapPlaces): MapCameraControls {
   }
 
   function revealTargets(targets: Coordinates[], { canZoomIn }: { canZoomIn: boolean }): void {
-    const { camera } = cameraStore.getState();
+    const { camera, moveCamera } = cameraStore.getState();
     const isAnyInView = targets.some((target) => isInView(target, camera, viewport));
-    if (!isAnyInView || (canZoomIn && getFittingCamera(targets, viewport).zoom > camera.zoom)) {
-      fitTargets(targets);
-    }
+    if (isAnyInView && !canZoomIn) return;
+    const fittingCamera = getFittingCamera(targets, viewport);
+    if (!isAnyInView || fittingCamera.zoom > camera.zoom) moveCamera(fittingCamera);
   }
 
   function expandCluster(members: Coordinates[]): void {
