@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { PHOTO_FAILURE_TITLE } from '../constants/photoTexts';
 import { describeError } from '../domain/errors';
 import { reportFailure, showErrorToast } from './toast';
 import { useAppNavigation } from './useAppNavigation';
@@ -20,7 +21,7 @@ export function useDraftRecovery(): void {
         initialFields: draft.changes,
         isDraft: Object.keys(draft.changes).length > 0,
       });
-      if (photoError) showErrorToast('Couldn’t add the photo', describeError(photoError));
+      if (photoError) showErrorToast(PHOTO_FAILURE_TITLE, describeError(photoError));
     }
 
     void reportFailure('Couldn’t reopen your unsaved place', reopenForm());

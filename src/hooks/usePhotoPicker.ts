@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { PHOTO_FAILURE_TITLE } from '../constants/photoTexts';
 import { describeError } from '../domain/errors';
 import type { PlaceDraft } from '../domain/placeDraft';
 import type { PhotoSource } from '../types/photos';
@@ -36,7 +37,7 @@ export function usePhotoPicker(
 
   function reportError(pickError: unknown): void {
     if (isMountedRef.current) setError(pickError);
-    else showErrorToast('Couldn’t add the photo', describeError(pickError));
+    else showErrorToast(PHOTO_FAILURE_TITLE, describeError(pickError));
   }
 
   async function pickAndAttachPhoto(source: PhotoSource): Promise<void> {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { PHOTO_FAILURE_TITLE } from '../../constants/photoTexts';
 import { describeError } from '../../domain/errors';
 import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { PhotoPermissionError } from '../../services/photos/photoErrors';
@@ -18,5 +19,5 @@ export function PhotoErrorNotice({ error }: { error: unknown }): ReactNode {
       />
     );
   }
-  return <Notice tone="danger" title="Couldn’t add the photo" message={describeError(error)} />;
+  return <Notice tone="danger" title={PHOTO_FAILURE_TITLE} message={describeError(error)} />;
 }

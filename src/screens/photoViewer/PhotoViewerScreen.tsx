@@ -7,6 +7,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { SCREEN_MARGIN, SPACING } from '../../constants/layout';
+import { MISSING_PHOTO_MESSAGE } from '../../constants/photoTexts';
 import type { Size } from '../../domain/imageTransform';
 import { usePhotoImage } from '../../hooks/usePhotoImage';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -33,7 +34,7 @@ export function PhotoViewerScreen({
       <StatusBar style="light" />
       {isMissing ? (
         <AppText color="white" align="center" style={styles.message}>
-          This photo isn’t available on this phone.
+          {MISSING_PHOTO_MESSAGE}
         </AppText>
       ) : (
         <ZoomableView layout={{ viewport, photo: photoSize }} onDismiss={closeViewer}>

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { CATEGORY_ICONS } from '../../constants/categories';
 import { RADIUS, SCREEN_MARGIN, SIZES, SPACING } from '../../constants/layout';
+import { MISSING_PHOTO_MESSAGE } from '../../constants/photoTexts';
 import type { Place } from '../../domain/place';
 import { getTintColor } from '../../domain/theme';
 import { useTheme } from '../../hooks/useTheme';
@@ -28,7 +29,7 @@ export function CategoryHeader({ place, minHeight }: CategoryHeaderProps): React
         <AddPhotoButton placeId={id} />
       ) : (
         <AppText variant="label" weight="regular" align="center">
-          This photo isn’t available on this phone.
+          {MISSING_PHOTO_MESSAGE}
         </AppText>
       )}
     </View>

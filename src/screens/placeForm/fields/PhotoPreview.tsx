@@ -6,6 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { RADIUS, SPACING } from '../../../constants/layout';
+import { MISSING_PHOTO_MESSAGE } from '../../../constants/photoTexts';
 import { usePhotoImage } from '../../../hooks/usePhotoImage';
 import { createStylesHook } from '../../../hooks/useTheme';
 
@@ -33,7 +34,7 @@ export function PhotoPreview({
         <View style={styles.missingPhoto}>
           <Icon name="image-outline" size="xl" color="textMuted" isFixedSize />
           <AppText variant="label" weight="regular" color="textMuted" align="center">
-            This photo isn’t available on this phone.
+            {MISSING_PHOTO_MESSAGE}
           </AppText>
         </View>
       ) : (
